@@ -1,0 +1,1 @@
+"""Sign-in by email code, access tokens and accounts."""

@@ -1,0 +1,1 @@
+"""The record of who has premium, and its live updates."""

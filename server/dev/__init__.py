@@ -1,0 +1,1 @@
+"""Development tools. Nothing in app/ imports this package."""
