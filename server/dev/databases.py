@@ -56,7 +56,7 @@ def create_temporary_database(server_url: URL, name_prefix: str) -> Iterator[URL
         yield database_url
     finally:
         with connect_to_server(server_url) as connection:
-            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
+            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
 
 
 def format_database_error(error: DBAPIError) -> str:
