@@ -47,7 +47,7 @@ class Database:
     def terminate_connections(self, query_pattern="%"):
         """Terminate connections to the test database only, and return how many there were."""
         query = text(
-            "SELECT count(pg_terminate_backend(pid, 5000)) FROM pg_stat_activity"
+            "SELECT count(pg_terminate_backend(pid)) FROM pg_stat_activity"
             " WHERE datname = :name AND backend_type = 'client backend' AND query LIKE :pattern"
         )
         with connect_to_server(self.url) as connection:

@@ -56,6 +56,7 @@ body {
   background: var(--background);
   color: var(--on-surface);
   font: 400 1rem/1.6 'Plus Jakarta Sans', system-ui, sans-serif;
+  word-spacing: 0.08em;
   overflow-wrap: anywhere;
 }
 
@@ -65,10 +66,11 @@ body::before {
   z-index: -1;
   top: 0;
   right: 0;
-  width: min(56vw, 420px);
+  width: min(44vw, 400px);
   aspect-ratio: 1;
   background: var(--rings) left bottom / 150% no-repeat;
-  opacity: 0.3;
+  mask-image: radial-gradient(circle at top right, black 25%, transparent 72%);
+  opacity: 0.5;
 }
 
 header,
@@ -157,8 +159,13 @@ input.code {
   text-align: center;
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 input[aria-invalid='true'] {
-  border: 2px solid var(--danger);
+  border-color: var(--danger);
+  outline-color: var(--danger);
 }
 
 .card .error {

@@ -1,7 +1,7 @@
 {% extends "base.html" %}
 {% block title %}All done{% endblock %}
 {% block content %}
-<p class="lead">If <strong>{{ email }}</strong> had an Underfoot account, it’s now deleted.</p>
+<p class="lead">Any Underfoot account for <strong>{{ email }}</strong> is now deleted.</p>
 <section class="card">
   <h2>What’s left</h2>
   <p>The free tools keep working on your phone, and your journal is still there.</p>
