@@ -1,0 +1,97 @@
+/** A single-line field with its label above and its error below. */
+import { type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { Text } from './Text';
+import { getMaxFontScale } from '../../theme/fontScale';
+import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
+import { TEXT_VARIANTS } from '../../theme/typography';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** The label is then only read by screen readers. */
+  isLabelHidden?: boolean;
+  /** Shown opposite the label, such as a character count. */
+  hint?: string;
+  error?: string | null;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  const restingBorder = isFocused ? palette.primary : palette.divider;
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <View style={styles.labels}>
+          <Text aria-hidden variant="captionStrong" color="onSurfaceVariant">
+            {label}
+          </Text>
+          {hint && (
+            <Text variant="caption" color="onSurfaceVariant">
+              {hint}
+            </Text>
+          )}
+        </View>
+      )}
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={getMaxFontScale(TEXT_VARIANTS.body.fontSize)}
+        placeholderTextColor={palette.onSurfaceVariant}
+        selectionColor={palette.primary}
+        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          {
+            color: palette.onSurface,
+            backgroundColor: palette.surface,
+            borderColor: error ? palette.error : restingBorder,
+          },
+          style,
+        ]}
+        {...props}
+      />
+      {error && (
+        <Text role="alert" aria-live="polite" variant="caption" color="error" style={styles.error}>
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  labels: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACING.xs },
+  input: {
+    fontFamily: TEXT_VARIANTS.body.fontFamily,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+    minHeight: BUTTON_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.medium,
+    borderWidth: 1.5,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  error: { paddingHorizontal: SPACING.xs },
+});
