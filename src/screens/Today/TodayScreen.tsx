@@ -1,0 +1,50 @@
+/** The home tab: SOS first, then the daily check-in and the shortcuts. */
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { DailyCards } from './DailyCards';
+import { Shortcuts } from './Shortcuts';
+import { SosHero } from './SosHero';
+import { ContourRings } from '../../components/domain/ContourRings';
+import { TabHeader } from '../../components/domain/TabHeader';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { useAppStore } from '../../hooks/appContext';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLayout } from '../../hooks/useLayout';
+import { getGreeting } from '../../rules/greeting';
+import { SPACING } from '../../theme/metrics';
+
+export function TodayScreen() {
+  const navigation = useNavigation();
+  const now = useAppStore('device', (state) => state.now);
+  const { formatLongDate } = useFormatters();
+  const { isShort, hasLargeText } = useLayout();
+  // Where the cards overflow the screen, the shortcuts go above them, so relief needs no scrolling.
+  const hasShortcutsFirst = isShort || hasLargeText;
+
+  return (
+    <Screen
+      header={<TabHeader eyebrow={formatLongDate(now)} title={getGreeting(now)} hasSos={false} />}
+      backdrop={
+        <ContourRings size={460} ringCount={14} seed={3} isFilled={false} style={styles.rings} />
+      }
+      contentStyle={styles.content}
+    >
+      <SosHero />
+      {hasShortcutsFirst && <Shortcuts />}
+      <DailyCards />
+      {!hasShortcutsFirst && <Shortcuts />}
+      <Button
+        label="Need someone to talk to?"
+        variant="text"
+        onPress={() => navigation.navigate('Support')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  rings: { position: 'absolute', top: -220, right: -200, opacity: 0.22 },
+  content: { gap: SPACING.md, paddingBottom: SPACING.md },
+});
