@@ -46,3 +46,11 @@ export function saveEntry(database: Database, entry: JournalEntry): Promise<void
 export function deleteEntry(database: Database, entry: JournalEntry): Promise<void> {
   return database.remove(getSlot(getEntryKey(entry)));
 }
+
+/** Returns null when no valid entry has `entryId`, and rejects when it cannot be read. */
+export function readEntry(database: Database, entryId: string): Promise<JournalEntry | null> {
+  return database.transact(async ({ listKeys, read }) => {
+    const key = (await listKeys(KEY_PREFIX)).find((candidate) => getEntryId(candidate) === entryId);
+    return key === undefined ? null : read(getSlot(key));
+  });
+}
