@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { DailyCards } from './DailyCards';
 import { Shortcuts } from './Shortcuts';
 import { SosHero } from './SosHero';
-import { ContourRings } from '../../components/domain/ContourRings';
+import { CornerRings } from '../../components/domain/CornerRings';
 import { TabHeader } from '../../components/domain/TabHeader';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
@@ -26,9 +26,7 @@ export function TodayScreen() {
   return (
     <Screen
       header={<TabHeader eyebrow={formatLongDate(now)} title={getGreeting(now)} hasSos={false} />}
-      backdrop={
-        <ContourRings size={460} ringCount={14} seed={3} isFilled={false} style={styles.rings} />
-      }
+      backdrop={<CornerRings />}
       contentStyle={styles.content}
     >
       <SosHero />
@@ -45,6 +43,5 @@ export function TodayScreen() {
 }
 
 const styles = StyleSheet.create({
-  rings: { position: 'absolute', top: -220, right: -200, opacity: 0.22 },
   content: { gap: SPACING.md, paddingBottom: SPACING.md },
 });
