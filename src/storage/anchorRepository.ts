@@ -1,16 +1,21 @@
-/** The anchor plan, and the last anchor tap that opened a session. */
+/** The anchor plan, and the anchor taps that have already opened a session. */
+import * as v from 'valibot';
+
 import type { Database } from './database';
 import { anchorPlanSchema } from '../types/anchors';
 import { idSchema } from '../types/records';
 
 export const ANCHORS_SLOT = { key: 'anchors', schema: anchorPlanSchema };
-const HANDLED_TAP_SLOT = { key: 'handledAnchorTap', schema: idSchema };
+const HANDLED_TAPS_SLOT = { key: 'handledAnchorTaps', schema: v.array(idSchema) };
+/** Android replays the tap that launched the activity, which later taps may have followed. */
+const MAX_HANDLED_TAP_COUNT = 30;
 
 /** Records `notificationId` as handled, and returns false when it already was. */
 export function claimAnchorTap(database: Database, notificationId: string): Promise<boolean> {
   return database.transact(async ({ read, write }) => {
-    if ((await read(HANDLED_TAP_SLOT)) === notificationId) return false;
-    await write(HANDLED_TAP_SLOT, notificationId);
+    const handledIds = (await read(HANDLED_TAPS_SLOT)) ?? [];
+    if (handledIds.includes(notificationId)) return false;
+    await write(HANDLED_TAPS_SLOT, [...handledIds, notificationId].slice(-MAX_HANDLED_TAP_COUNT));
     return true;
   });
 }

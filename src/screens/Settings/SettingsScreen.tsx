@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AccountSection } from './AccountSection';
+import { AnchorSection } from './AnchorSection';
 import { DisplaySection } from './DisplaySection';
 import { JournalLockRow } from './JournalLockRow';
 import { SessionSection } from './SessionSection';
@@ -20,6 +21,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { appShell } = useServices();
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
+      <AnchorSection />
       <SessionSection />
       <DisplaySection />
       <ListGroup

@@ -1,0 +1,69 @@
+/** Whether anchors arrive, between which times, and how many a day. */
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { AnchorSwitch } from '../../components/domain/AnchorSwitch';
+import { WakingWindowRow } from '../../components/domain/WakingWindowRow';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { Stepper } from '../../components/ui/Stepper';
+import { useAccess } from '../../hooks/useAccess';
+import { useAnchorsPerDay } from '../../hooks/useAnchorsPerDay';
+import { useLayout } from '../../hooks/useLayout';
+import { useSetting } from '../../hooks/useSetting';
+import { FREE_ANCHORS_PER_DAY } from '../../rules/access';
+import { SPACING } from '../../theme/metrics';
+import { MAX_ANCHORS_PER_DAY } from '../../types/records';
+
+function describeFreeLimit(storedCount: number): string {
+  return storedCount > FREE_ANCHORS_PER_DAY
+    ? `Up to ${FREE_ANCHORS_PER_DAY} a day are free. Your ${storedCount} a day come back with Premium.`
+    : `Up to ${FREE_ANCHORS_PER_DAY} a day are free. Premium goes up to ${MAX_ANCHORS_PER_DAY}.`;
+}
+
+export function AnchorSection() {
+  const navigation = useNavigation();
+  const { hasLargeText } = useLayout();
+  const canAccess = useAccess();
+  const [storedCount, setStoredCount] = useSetting('anchorsPerDay');
+  const anchorsPerDay = useAnchorsPerDay();
+  const isExtended = canAccess('extendedAnchors');
+
+  function changeCount(count: number): void {
+    if (isExtended || count <= FREE_ANCHORS_PER_DAY) return setStoredCount(count);
+    // A lapsed subscriber returns to the count that they had chosen.
+    navigation.navigate('Paywall', {
+      destination: { type: 'extendedAnchors', anchorsPerDay: Math.max(count, storedCount) },
+    });
+  }
+
+  return (
+    <ListGroup title="Reminders" footnote={isExtended ? undefined : describeFreeLimit(storedCount)}>
+      <AnchorSwitch
+        icon="notifications-outline"
+        title="Presence anchors"
+        subtitle="A nudge at random times to breathe for a minute"
+      />
+      <WakingWindowRow icon="sunny-outline" />
+      <View style={hasLargeText ? styles.stacked : styles.inline}>
+        <View style={styles.label}>
+          <ListRow icon="repeat-outline" title="Per day" />
+        </View>
+        <Stepper
+          label="anchors per day"
+          value={anchorsPerDay}
+          valueText={String(anchorsPerDay)}
+          min={1}
+          max={MAX_ANCHORS_PER_DAY}
+          onChange={changeCount}
+        />
+      </View>
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs },
+  stacked: { paddingBottom: SPACING.md },
+  label: { flexGrow: 1 },
+});
