@@ -18,7 +18,10 @@ export interface Transaction {
   /** Returns null for a missing value, and for an invalid one after moving it to a `corrupt:` key. */
   read<Value>(slot: Slot<Value>): Promise<Value | null>;
   readRaw(key: string): Promise<string | null>;
+  /** Rejects a value that fails the schema, since the next read would set it aside as corrupt. */
   write<Value>(slot: Slot<Value>, value: Value): Promise<void>;
+  /** Stores `text` as it is, for a caller that has already validated it. */
+  writeRaw(slot: Omit<Slot<unknown>, 'schema'>, text: string): Promise<void>;
   remove(slot: Slot<unknown>): Promise<void>;
   listKeys(prefix: string): Promise<string[]>;
 }
@@ -45,7 +48,7 @@ function createTransaction(keyValue: KeyValueService, onCorruptValue: () => void
     return text;
   }
 
-  async function prepareChange({ key, derivedKey }: Slot<unknown>): Promise<void> {
+  async function prepareChange({ key, derivedKey }: Omit<Slot<unknown>, 'schema'>): Promise<void> {
     if (unreadableKeys.has(key)) await readRaw(key);
     if (derivedKey) await keyValue.removeItem(derivedKey);
   }
@@ -55,9 +58,15 @@ function createTransaction(keyValue: KeyValueService, onCorruptValue: () => void
     await keyValue.removeItem(slot.key);
   }
 
+  const writeRaw: Transaction['writeRaw'] = async (slot, text) => {
+    await prepareChange(slot);
+    await keyValue.setItem(slot.key, text);
+  };
+
   return {
     readRaw,
     remove,
+    writeRaw,
     async read(slot) {
       const text = await readRaw(slot.key);
       if (text === null) return null;
@@ -69,8 +78,8 @@ function createTransaction(keyValue: KeyValueService, onCorruptValue: () => void
       return null;
     },
     async write(slot, value) {
-      await prepareChange(slot);
-      await keyValue.setItem(slot.key, JSON.stringify(value));
+      v.assert(slot.schema, value);
+      await writeRaw(slot, JSON.stringify(value));
     },
     async listKeys(prefix) {
       return (await keyValue.getAllKeys()).filter((key) => key.startsWith(prefix));

@@ -55,18 +55,22 @@ async function readMonthTotals(transaction: Transaction, month: string): Promise
   return { days, isComplete };
 }
 
-async function saveRecords<Item extends Session | CheckIn>(
-  database: Database,
-  collection: MonthlyCollection<Item>,
-  records: Item[],
-): Promise<void> {
+export function groupByMonth<Item extends Session | CheckIn>(records: Item[]): Map<string, Item[]> {
   const recordsByMonth = new Map<string, Item[]>();
   for (const record of records) {
     const month = getMonth(record.localDate);
     if (!recordsByMonth.has(month)) recordsByMonth.set(month, []);
     recordsByMonth.get(month)?.push(record);
   }
-  for (const [month, monthRecords] of recordsByMonth) {
+  return recordsByMonth;
+}
+
+async function saveRecords<Item extends Session | CheckIn>(
+  database: Database,
+  collection: MonthlyCollection<Item>,
+  records: Item[],
+): Promise<void> {
+  for (const [month, monthRecords] of groupByMonth(records)) {
     await database.transact((transaction) => collection.upsert(transaction, month, monthRecords));
   }
 }
@@ -83,6 +87,11 @@ export function saveCheckIns(database: Database, checkIns: CheckIn[]): Promise<v
 
 export function readMonth(database: Database, month: string): Promise<MonthRecords> {
   return database.transact((transaction) => readMonthRecords(transaction, month));
+}
+
+/** Stores the totals of `month` now, so that the next `readDayTotals` does not recount it. */
+export async function storeMonthTotals(database: Database, month: string): Promise<void> {
+  await database.transact((transaction) => readMonthTotals(transaction, month));
 }
 
 /** Returns the months that hold a session or a check-in, oldest first. */

@@ -18,7 +18,8 @@ export async function migrateStorage(
   const storedText = await keyValue.getItem(FORMAT_VERSION_KEY);
   if (storedText === null) return keyValue.setItem(FORMAT_VERSION_KEY, String(currentVersion));
 
-  let version = Number(storedText);
+  // An invalid version must not block every read, so all migrations are repeated.
+  let version = /^[1-9]\d*$/.test(storedText) ? Number(storedText) : 1;
   if (version > currentVersion) {
     throw new Error(`stored format version must be at most ${currentVersion}, got ${version}`);
   }

@@ -20,8 +20,8 @@ export interface MonthlyCollection<Item> {
 
 function mergeById<Item extends Identified>(older: Item[], newer: Item[]): Item[] {
   if (newer.length === 0) return older;
-  const newerIds = new Set(newer.map(({ id }) => id));
-  return [...older.filter(({ id }) => !newerIds.has(id)), ...newer];
+  const newerById = new Map(newer.map((item) => [item.id, item]));
+  return [...older.filter(({ id }) => !newerById.has(id)), ...newerById.values()];
 }
 
 export function createMonthlyCollection<Item extends Identified>(
@@ -56,14 +56,16 @@ export function createMonthlyCollection<Item extends Identified>(
       };
     },
     async upsert(transaction, month, items) {
+      // One invalid item would invalidate the month. Stored items are validated by the read.
+      v.assert(schema, items);
       const slots = getSlots(month);
       const main = await tryRead(transaction, slots.main);
       const overflow = await tryRead(transaction, slots.overflow);
       if (main === null && overflow === null) throw new Error(`cannot read ${slots.main.key}`);
 
       const recentItems = mergeById(overflow ?? [], items);
-      if (main === null) return transaction.write(slots.overflow, recentItems);
-      await transaction.write(slots.main, mergeById(main, recentItems));
+      if (main === null) return transaction.writeRaw(slots.overflow, JSON.stringify(recentItems));
+      await transaction.writeRaw(slots.main, JSON.stringify(mergeById(main, recentItems)));
       if (overflow?.length) await transaction.remove(slots.overflow);
     },
   };
