@@ -1,7 +1,7 @@
 /** Unsaved journal text. Every change is written at once, so that a kill loses nothing. */
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { DRAFT_SLOT } from '../../storage/draftRepository';
+import { DRAFT_SLOT, updateDrafts } from '../../storage/draftRepository';
 import type { JournalDraft } from '../../types/journal';
 import type { Unsubscribe } from '../../types/services/system';
 import type { StoreDependencies } from '../coreStores';
@@ -47,7 +47,7 @@ export function createJournalDraftStore({
     try {
       while (unwrittenChanges.size > 0) {
         const changes = new Map(unwrittenChanges);
-        await database.update(DRAFT_SLOT, (stored) => applyChanges(stored, changes));
+        await updateDrafts(database, (stored) => applyChanges(stored, changes));
         changes.forEach((draft, id) => {
           if (unwrittenChanges.get(id) === draft) unwrittenChanges.delete(id);
         });
