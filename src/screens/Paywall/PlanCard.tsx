@@ -1,0 +1,72 @@
+/** One plan on sale, as a radio button. */
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { PERIOD_TITLES } from '../../rules/plans';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
+import type { Plan } from '../../types/services/account';
+
+export const PLAN_CARD_HEIGHT = 116;
+
+interface PlanCardProps {
+  plan: Plan;
+  savingPercent: number;
+  isSelected: boolean;
+  onSelect(): void;
+}
+
+export function PlanCard({ plan, savingPercent, isSelected, onSelect }: PlanCardProps) {
+  const palette = usePalette();
+  const title = PERIOD_TITLES[plan.period];
+  const saving = savingPercent > 0 ? `save ${savingPercent}%` : null;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[title, `${plan.formattedPrice} a ${plan.period}`, saving]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onSelect}
+      style={[
+        styles.card,
+        {
+          backgroundColor: palette.surface,
+          borderColor: isSelected ? palette.primary : palette.divider,
+        },
+      ]}
+    >
+      <View style={styles.header}>
+        <Text variant="captionStrong">{title}</Text>
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          color={isSelected ? 'primary' : 'outline'}
+        />
+      </View>
+      <Text variant="heading">{plan.formattedPrice}</Text>
+      <Text variant="small" color="onSurfaceVariant">
+        a {plan.period}
+        {saving && <Text variant="smallStrong" color="primary">{` · ${saving}`}</Text>}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: PLAN_CARD_HEIGHT,
+    flexGrow: 1,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 2,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingBottom: SPACING.sm,
+  },
+});
