@@ -31,6 +31,8 @@ export function TimePill({ clockTime }: TimePillProps) {
 const styles = StyleSheet.create({
   pill: {
     minHeight: MIN_TARGET_SIZE,
+    minWidth: 68,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,

@@ -51,7 +51,7 @@ export function WakingWindowEditor({ initialWindow, onSave }: WakingWindowEditor
 
   return (
     <>
-      <ListGroup footnote={isEmpty ? undefined : 'Reminders only arrive between these times.'}>
+      <ListGroup footnote={isEmpty ? undefined : 'Reminders stay within these hours.'}>
         <WakingWindowBar window={window} />
         <ListRow
           icon="sunny-outline"

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   label: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   times: {
     flexShrink: 1,
+    marginStart: 'auto',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

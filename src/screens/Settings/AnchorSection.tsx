@@ -17,8 +17,8 @@ import { MAX_ANCHORS_PER_DAY } from '../../types/records';
 
 function describeFreeLimit(storedCount: number): string {
   return storedCount > FREE_ANCHORS_PER_DAY
-    ? `Up to ${FREE_ANCHORS_PER_DAY} a day are free. Your ${storedCount} a day come back with Premium.`
-    : `Up to ${FREE_ANCHORS_PER_DAY} a day are free. Premium goes up to ${MAX_ANCHORS_PER_DAY}.`;
+    ? `Up to ${FREE_ANCHORS_PER_DAY} are free. Your ${storedCount} a day come back with Premium.`
+    : `Up to ${FREE_ANCHORS_PER_DAY} are free, or ${MAX_ANCHORS_PER_DAY} with Premium.`;
 }
 
 export function AnchorSection() {

@@ -26,26 +26,20 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
       <DisplaySection />
       <ListGroup
         title="Privacy"
-        footnote="Your records are kept on this phone and in its own backup, so a new phone keeps your journal. We never see them."
+        footnote="Your records are on this phone and in its own backup, so a new phone keeps your journal. You can export, import or delete them."
       >
         <JournalLockRow />
         <ListRow
           icon="folder-outline"
           title="Your data"
-          subtitle="Export, import or delete"
-          aria-label="Your data"
-          accessibilityHint="Export, import or delete"
           onPress={() => navigation.navigate('Data')}
         />
       </ListGroup>
       <AccountSection />
-      <ListGroup title="Help">
+      <ListGroup title="Help" footnote="Crisis lines and emergency numbers.">
         <ListRow
           icon="help-buoy-outline"
           title="Support"
-          subtitle="Crisis lines and emergency numbers"
-          aria-label="Support"
-          accessibilityHint="Crisis lines and emergency numbers"
           onPress={() => navigation.navigate('Support')}
         />
       </ListGroup>
