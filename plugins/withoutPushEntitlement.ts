@@ -1,0 +1,13 @@
+/**
+ * Removes the push entitlement that expo-notifications adds; local notifications do not need it.
+ * Mods run in reverse order, so this plugin must be listed before expo-notifications.
+ */
+import { type ConfigPlugin, withEntitlementsPlist } from 'expo/config-plugins';
+
+const withoutPushEntitlement: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+
+export default withoutPushEntitlement;
