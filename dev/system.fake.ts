@@ -41,7 +41,11 @@ export function createFakeLinks(): FakeLinks {
     rejectsOpening: false,
     receiveUrl: urls.emit,
     subscribe: urls.subscribe,
-    getInitialUrl: async () => fake.initialUrl,
+    async takeInitialUrl() {
+      const url = fake.initialUrl;
+      fake.initialUrl = null;
+      return url;
+    },
     openSystemSettings: () => fake.openUrl('app-settings:'),
     async openUrl(url) {
       if (fake.rejectsOpening) throw new Error(`no app can open ${url}`);

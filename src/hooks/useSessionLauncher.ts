@@ -11,6 +11,8 @@ import type { SessionOrigin } from '../types/session';
 
 interface SessionLauncher {
   startSos(): void;
+  /** Saves the open session and starts 5-4-3-2-1. */
+  switchToGrounding(): void;
   /** Starts the free one-minute 4-2-6 session. An open session is shown instead of replaced. */
   startAnchorSession(): void;
   /** Starts at once, or opens the paywall when `exercise` is locked. */
@@ -43,7 +45,13 @@ export function useSessionLauncher(): SessionLauncher {
   }
 
   return {
-    startSos: () => launch(EXERCISES.sigh, 'sos'),
+    startSos() {
+      const { status, current } = session.getState();
+      const isRunningSos = status === 'running' && current?.request.origin === 'sos';
+      if (isRunningSos && current.request.exercise === EXERCISES.sigh) return showPlayer();
+      launch(EXERCISES.sigh, 'sos');
+    },
+    switchToGrounding: () => launch(EXERCISES.senses, 'sos'),
     startAnchorSession() {
       const { status } = session.getState();
       if (status === 'running' || status === 'paused') return showPlayer();

@@ -1,29 +1,14 @@
 /** Applies the theme and hosts the navigator with what is drawn above it. */
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { CrashBoundary } from './CrashBoundary';
 import { RootNavigator } from './RootNavigator';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { NoticeBanner } from '../components/domain/NoticeBanner';
 import { useServices } from '../hooks/appContext';
 import { useAppPalette } from '../hooks/useAppPalette';
 import { useSetting } from '../hooks/useSetting';
 import { PaletteContext } from '../theme/PaletteContext';
-import type { Palette } from '../theme/palettes';
-
-function createNavigationTheme(palette: Palette): Theme {
-  const baseTheme = palette.isDark ? DarkTheme : DefaultTheme;
-  return {
-    ...baseTheme,
-    colors: {
-      ...baseTheme.colors,
-      primary: palette.primary,
-      background: palette.background,
-      card: palette.surface,
-      text: palette.onSurface,
-      border: palette.divider,
-    },
-  };
-}
 
 export function AppRoot() {
   const { appShell } = useServices();
@@ -35,12 +20,11 @@ export function AppRoot() {
 
   return (
     <PaletteContext value={palette}>
-      <NavigationContainer
-        theme={createNavigationTheme(palette)}
-        documentTitle={{ enabled: false }}
-      >
-        <RootNavigator />
-      </NavigationContainer>
+      <CrashBoundary>
+        <ThemedNavigationContainer>
+          <RootNavigator />
+        </ThemedNavigationContainer>
+      </CrashBoundary>
       <NoticeBanner />
     </PaletteContext>
   );

@@ -1,9 +1,11 @@
 /** Onboarding until the disclaimer is accepted, then the tabs with every other screen above them. */
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { ExternalLaunches } from './ExternalLaunches';
+import { OVERLAY_OPTIONS, PLAYER_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
+import { useAnchorTaps } from '../hooks/useAnchorTaps';
 import { useSetting } from '../hooks/useSetting';
+import { useSosLink } from '../hooks/useSosLink';
 import { CheckInScreen } from '../screens/CheckIn/CheckInScreen';
 import { DataScreen } from '../screens/Data/DataScreen';
 import { JournalEditorScreen } from '../screens/Journal/JournalEditorScreen';
@@ -20,31 +22,24 @@ import type { RootStackParamList } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** Swipe-back covers the whole screen on iOS 26, where it would steal drags and slides. */
-const PLAYER_OPTIONS = {
-  animation: 'fade',
-  animationDuration: 150,
-  gestureEnabled: false,
-} as const;
-const OVERLAY_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
-
-/** Mounted with the tabs, so that a link or a tapped anchor waits for the disclaimer. */
-function TabsWithLaunches() {
-  return (
-    <>
-      <TabNavigator />
-      <ExternalLaunches />
-    </>
-  );
+/** Mounted with the tabs, so that a tapped anchor waits for the disclaimer and the navigator. */
+function TabsWithAnchorTaps() {
+  useAnchorTaps();
+  return <TabNavigator />;
 }
 
 export function RootNavigator() {
   const [isDisclaimerAccepted] = useSetting('disclaimerAccepted');
+  useSosLink(isDisclaimerAccepted);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isDisclaimerAccepted ? (
         <>
-          <Stack.Screen name="Tabs" component={TabsWithLaunches} options={{ animation: 'fade' }} />
+          <Stack.Screen
+            name="Tabs"
+            component={TabsWithAnchorTaps}
+            options={{ animation: 'fade' }}
+          />
           <Stack.Screen name="Player" component={PlayerScreen} options={PLAYER_OPTIONS} />
           <Stack.Screen name="PatternBuilder" component={PatternBuilderScreen} />
           <Stack.Screen name="Journal" component={JournalScreen} />

@@ -21,7 +21,8 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native switch does not translate `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={disabled}
           onValueChange={onChange}

@@ -23,7 +23,8 @@ export interface LinkService {
   /** Rejects when no app can open `url`. */
   openUrl(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;
-  getInitialUrl(): Promise<string | null>;
+  /** The URL that launched the app. Later calls return null, so that it is handled once. */
+  takeInitialUrl(): Promise<string | null>;
   subscribe(listener: (url: string) => void): Unsubscribe;
 }
 

@@ -1,0 +1,79 @@
+/** The current phase and its prompt. While paused, the duration choice takes the prompt's place. */
+import { StyleSheet, View } from 'react-native';
+
+import { DurationPicker } from './controls';
+import {
+  useCurrentSegment,
+  useIsPaused,
+  useOpenSession,
+  useSegmentCountdown,
+} from './sessionHooks';
+import { Text } from '../../components/ui/Text';
+import { useLayout } from '../../hooks/useLayout';
+import { getSegmentText } from '../../rules/session/wording';
+import { SPACING } from '../../theme/metrics';
+
+/** Fits the duration choice, so that the guide does not move on pause. */
+const DETAIL_HEIGHT = 52;
+
+interface SegmentCaptionProps {
+  /** For guides that have no countdown of their own. */
+  showsCountdown?: boolean;
+  /** Replaces the segment's prompt. */
+  hint?: string;
+  isHintUrgent?: boolean;
+}
+
+function Countdown({ variant }: { variant: 'title' | 'display' }) {
+  return (
+    <Text aria-hidden variant={variant} color="primary" style={styles.countdown}>
+      {useSegmentCountdown()}
+    </Text>
+  );
+}
+
+export function SegmentCaption({
+  showsCountdown = false,
+  hint,
+  isHintUrgent = false,
+}: SegmentCaptionProps) {
+  const { isShort } = useLayout();
+  const isPaused = useIsPaused();
+  const segment = useCurrentSegment();
+  const { exercise } = useOpenSession((session) => session.request);
+  const { label, prompt } = getSegmentText(segment, exercise);
+  const variant = isShort ? 'title' : 'display';
+
+  function renderDetail() {
+    if (isPaused && !exercise.cycleCount) return <DurationPicker />;
+    const isUrgent = isHintUrgent && !isPaused;
+    return (
+      <Text
+        variant={isUrgent ? 'bodyStrong' : 'body'}
+        color={isUrgent ? 'primary' : 'onSurfaceVariant'}
+        align="center"
+      >
+        {isPaused ? 'Take all the time you need' : (hint ?? prompt)}
+      </Text>
+    );
+  }
+
+  return (
+    <View style={styles.caption}>
+      <View style={styles.labelRow}>
+        <Text testID="phase-label" variant={variant} align="center">
+          {isPaused ? 'Paused' : label}
+        </Text>
+        {showsCountdown && !isPaused && segment.kind === 'phase' && <Countdown variant={variant} />}
+      </View>
+      <View style={styles.detail}>{renderDetail()}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { gap: SPACING.xs },
+  labelRow: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.md },
+  countdown: { minWidth: 30, fontVariant: ['tabular-nums'] },
+  detail: { minHeight: DETAIL_HEIGHT },
+});

@@ -1,0 +1,106 @@
+/** After a session: its numbers, "How do you feel now?" and the ways on. */
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FeelingCard } from './FeelingCard';
+import { SaveItemsCard } from './SaveItemsCard';
+import { SummaryStats } from './SummaryStats';
+import { ContourRings } from '../../../components/domain/ContourRings';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { Icon } from '../../../components/ui/Icon';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { useAppStore, useServices } from '../../../hooks/appContext';
+import { useAccess } from '../../../hooks/useAccess';
+import { useLayout } from '../../../hooks/useLayout';
+import { createSessionRecord, MIN_COMPLETED_SECONDS } from '../../../rules/session/record';
+import { SPACING } from '../../../theme/metrics';
+import { useOpenSession, useSessionActions } from '../sessionHooks';
+import type { NamedItems } from '../steps/ItemFields';
+
+function SummaryActions() {
+  const navigation = useNavigation();
+  const canAccess = useAccess();
+  const { exercise, origin } = useOpenSession((session) => session.request);
+  const { begin } = useSessionActions();
+  return (
+    <>
+      <Button label="Done" onPress={() => navigation.goBack()} />
+      <View style={styles.links}>
+        {(origin === 'anchor' || canAccess(exercise)) && (
+          <Button label="Go again" variant="text" onPress={begin} />
+        )}
+        {origin === 'sos' && (
+          <Button
+            label="Get help now"
+            variant="text"
+            onPress={() => navigation.navigate('Support')}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+export function SummaryView({ namedItems }: { namedItems: NamedItems }) {
+  const { accessibility } = useServices();
+  const { isShort, hasLargeText } = useLayout();
+  const session = useOpenSession((current) => current);
+  const hasSaveFailed = useAppStore('session', (state) => state.hasSaveFailed);
+  const { retrySave } = useSessionActions();
+
+  const { calmSeconds, breaths, completed } = createSessionRecord(session, []);
+  const { exercise } = session.request;
+  const title = completed ? 'You stayed with it.' : 'A moment is a start.';
+  const isCompact = isShort || hasLargeText;
+
+  useEffect(() => accessibility.announce(title), [accessibility, title]);
+
+  return (
+    <Screen
+      footer={<SummaryActions />}
+      contentStyle={[styles.content, isShort && styles.shortContent]}
+    >
+      <View style={styles.hero}>
+        <ContourRings
+          size={isCompact ? 96 : 210}
+          ringCount={isCompact ? 8 : 17}
+          innerRadius={32}
+          seed={2}
+        >
+          <Icon name="checkmark" size={isCompact ? 18 : 32} color="primary" />
+        </ContourRings>
+        <Text role="heading" variant={isShort ? 'heading' : 'title'} align="center">
+          {title}
+        </Text>
+      </View>
+      {hasSaveFailed && (
+        <Callout
+          isError
+          message="This session couldn’t be saved to your phone yet."
+          action={{ label: 'Try again', onPress: retrySave }}
+        />
+      )}
+      <SummaryStats
+        calmSeconds={calmSeconds}
+        breaths={exercise.steps.length > 0 ? null : breaths}
+      />
+      <FeelingCard />
+      <SaveItemsCard exercise={exercise} namedItems={namedItems} />
+      {!completed && (
+        <Text variant="caption" color="onSurfaceVariant" align="center">
+          Journey counts sessions of {MIN_COMPLETED_SECONDS} seconds or more.
+        </Text>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  shortContent: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  hero: { alignItems: 'center', gap: SPACING.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});
