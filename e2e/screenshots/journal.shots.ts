@@ -26,7 +26,7 @@ test('first entry, by voice', async ({ page }) => {
   await pressButton(page, 'Microphone');
   await captureScreen(page, 'journal-voice-notice');
   await pressButton(page, 'Use voice');
-  await page.getByText('came down a little.').waitFor();
+  await page.getByText('came down a little.').last().waitFor();
   await captureScreen(page, 'journal-voice-listening');
   await page.evaluate(() => window.fakeServices.speech.emitError('unavailable'));
   await captureScreen(page, 'journal-voice-failed');

@@ -17,6 +17,8 @@ import { type DictationStore, selectIsRecognizing } from '../../stores/journal/d
 import { SPACING } from '../../theme/metrics';
 
 const SWELL_DURATION_MS = 1400;
+const RING_SEED = 3;
+const RESTING_RINGS = { size: 124, ringCount: 4, innerRadius: 66, isFilled: false };
 const REGULAR_SIZES = { button: 68, rings: 152, ringCount: 11, innerRadius: 52 };
 const COMPACT_SIZES = { button: 48, rings: 76, ringCount: 4, innerRadius: 74 };
 
@@ -38,7 +40,12 @@ function ListeningRings({ rings, ringCount, innerRadius }: typeof REGULAR_SIZES)
   return (
     <FadeIn style={styles.rings}>
       <Animated.View style={swellStyle}>
-        <ContourLines size={rings} ringCount={ringCount} innerRadius={innerRadius} seed={3} />
+        <ContourLines
+          size={rings}
+          ringCount={ringCount}
+          innerRadius={innerRadius}
+          seed={RING_SEED}
+        />
       </Animated.View>
     </FadeIn>
   );
@@ -62,7 +69,7 @@ export function DictationDock({ dictation, isCompact, action }: DictationDockPro
         {isRecognizing && <ListeningRings {...sizes} />}
         {!isRecognizing && !isDenied && !isCompact && (
           <View style={styles.rings}>
-            <ContourLines size={108} ringCount={4} innerRadius={74} seed={3} />
+            <ContourLines {...RESTING_RINGS} seed={RING_SEED} />
           </View>
         )}
         <IconButton

@@ -36,7 +36,9 @@ export const EntryCard = memo(function EntryCard({ entry, query }: EntryCardProp
   return (
     <Card
       accessibilityHint="Opens this entry"
-      onPress={() => navigation.navigate('JournalEditor', { entryId: entry.id })}
+      onPress={() =>
+        navigation.navigate('JournalEditor', isSaved ? { entryId: entry.id } : undefined)
+      }
       style={[styles.card, !isSaved && [styles.draftCard, { borderColor: palette.outline }]]}
     >
       <Text variant="captionStrong" color="onSurfaceVariant">

@@ -1,5 +1,5 @@
 /** The writing page: type, date, text and microphone. */
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
@@ -37,9 +37,9 @@ export function EntryEditor({ editor }: EntryEditorProps) {
   const [openSheet, setOpenSheet] = useState<'delete' | 'discard' | null>(null);
   const isCramped = isShort || hasLargeText;
 
-  /** A session may have opened above the editor during the write, and must stay. */
+  /** With a target, the pop removes this screen even if a session has opened above it. */
   function closeEditor(): void {
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.dispatch({ ...StackActions.pop(), target: navigation.getState()?.key });
   }
 
   async function saveAndClose(): Promise<void> {

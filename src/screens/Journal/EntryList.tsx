@@ -1,5 +1,5 @@
 /** The virtualized list: filters and the unsaved draft, then the entries under month headings. */
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import { EntryCard } from './EntryCard';
 import { EntryFilters } from './EntryFilters';
@@ -13,6 +13,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { getMonth, parseLocalDate } from '../../rules/dates';
 import { findDraft } from '../../rules/journalDrafts';
 import { SPACING } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
 import type { JournalEntry } from '../../types/records';
 
 function MonthHeading({ localDate }: Pick<JournalEntry, 'localDate'>) {
@@ -28,12 +29,18 @@ function MonthHeading({ localDate }: Pick<JournalEntry, 'localDate'>) {
   );
 }
 
+/** Subscribes by itself, so that typing in the editor above does not render the whole list. */
+function NewDraftCard() {
+  const draft = useAppStore('journalDraft', ({ drafts }) => findDraft(drafts));
+  return draft && <EntryCard entry={draft} query="" />;
+}
+
 export function EntryList() {
+  const palette = usePalette();
   const { gutter } = useLayout();
-  const { entries, filter, totalCount, hasUnreadableEntries, load, loadNextPage } = useEntryList();
-  const newDraft = useAppStore('journalDraft', ({ drafts }) => findDraft(drafts));
+  const { status, entries, filter, totalCount, hasUnreadableEntries, load, loadNextPage } =
+    useEntryList();
   const isFiltered = filter.query !== '' || filter.type !== 'all';
-  const visibleDraft = isFiltered ? undefined : newDraft;
 
   function renderEntry({ item: entry, index }: { item: JournalEntry; index: number }) {
     const isFirstOfMonth =
@@ -67,8 +74,13 @@ export function EntryList() {
               action={{ label: 'Try again', onPress: () => load(filter) }}
             />
           )}
-          {visibleDraft && <EntryCard entry={visibleDraft} query="" />}
+          {!isFiltered && <NewDraftCard />}
         </View>
+      }
+      ListFooterComponent={
+        status === 'loading' && entries.length > 0 ? (
+          <ActivityIndicator aria-label="Loading" color={palette.primary} style={styles.item} />
+        ) : null
       }
       ListEmptyComponent={<EntryListPlaceholder isFiltered={isFiltered} />}
     />

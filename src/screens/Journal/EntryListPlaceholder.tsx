@@ -29,6 +29,7 @@ export function EntryListPlaceholder({ isFiltered }: EntryListPlaceholderProps) 
   if (status !== 'ready') {
     return <ActivityIndicator aria-label="Loading" color={palette.primary} style={styles.fill} />;
   }
+  if (hasUnreadableEntries) return null;
   if (isFiltered) {
     return (
       <EmptyState icon="search-outline" title="No entries match">
@@ -36,7 +37,6 @@ export function EntryListPlaceholder({ isFiltered }: EntryListPlaceholderProps) 
       </EmptyState>
     );
   }
-  if (hasUnreadableEntries) return null;
   return (
     <EmptyState
       icon="create-outline"
