@@ -7,9 +7,9 @@ import type { RecordCounts } from '../types/dataTransfer';
 import {
   type CheckIn,
   checkInSchema,
+  idSchema,
   type JournalEntry,
   journalEntrySchema,
-  milestoneUnlocksSchema,
   patternSchema,
   type Session,
   sessionSchema,
@@ -25,12 +25,15 @@ function isCalendarDate(localDate: string): boolean {
   return new Date(localDate).getUTCDate() === Number(localDate.slice(-2));
 }
 
-function isInstant(timestamp: string): boolean {
-  return !Number.isNaN(Date.parse(timestamp));
-}
-
 const calendarDateSchema = v.pipe(sessionSchema.entries.localDate, v.check(isCalendarDate));
-const instantSchema = v.pipe(timestampSchema, v.check(isInstant));
+
+/** Some JSON tools rewrite times with an offset; stored times are UTC, so that they sort as text. */
+const instantSchema = v.pipe(
+  timestampSchema,
+  v.transform((timestamp) => new Date(timestamp)),
+  v.date(),
+  v.transform((instant) => instant.toISOString()),
+);
 
 export const importedSessionSchema = v.object({
   ...sessionSchema.entries,
@@ -64,8 +67,10 @@ export const envelopeSchema = v.object({
       ),
     ),
   ),
-  patterns: v.array(patternSchema),
-  milestones: milestoneUnlocksSchema,
+  patterns: v.array(
+    v.object({ ...patternSchema.entries, createdAt: instantSchema, updatedAt: instantSchema }),
+  ),
+  milestones: v.record(idSchema, instantSchema),
   drafts: DRAFT_SLOT.schema,
   sessions: v.custom<unknown[]>(Array.isArray),
   checkIns: v.custom<unknown[]>(Array.isArray),

@@ -19,10 +19,8 @@ import type { FileProblem } from '../types/dataTransfer';
 
 const SLICE_LENGTH = 200;
 
-const headerSchema = v.object({
-  format: v.literal(EXPORT_FORMAT),
-  formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
-});
+const identitySchema = v.object({ format: v.literal(EXPORT_FORMAT) });
+const versionSchema = v.object({ formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
 
 export class ExportFileError extends Error {
   readonly problem: FileProblem;
@@ -78,8 +76,8 @@ export async function parseExportFile(
   options: ProgressOptions = {},
 ): Promise<ExportData> {
   const json = parseJson(text);
-  if (!v.is(headerSchema, json)) throw new ExportFileError({ type: 'notExport' });
-  if (json.formatVersion > EXPORT_FORMAT_VERSION) {
+  if (!v.is(identitySchema, json)) throw new ExportFileError({ type: 'notExport' });
+  if (parseValue(versionSchema, json).formatVersion > EXPORT_FORMAT_VERSION) {
     throw new ExportFileError({ type: 'newerFormat' });
   }
 

@@ -66,8 +66,13 @@ export function DataScreen() {
       <ListGroup title="Beyond this phone">
         <ListRow
           title="Your phone’s backup"
-          subtitle="If iCloud or Google backup is on, it includes your records and journal, so they follow you to a new phone."
+          subtitle="When it is on, your records and journal follow you to a new phone."
           icon="cloud-outline"
+        />
+        <ListRow
+          title="Voice notes"
+          subtitle="Your phone turns speech into text, and may send the audio to Apple or Google to do it."
+          icon="mic-outline"
         />
         <ListRow
           title="Your account"

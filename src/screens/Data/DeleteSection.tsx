@@ -43,7 +43,7 @@ export function DeleteSection() {
           cancels your anchors and signs you out. It can’t be undone, so export first if you want a
           copy.
         </Text>
-        <Callout message="This doesn’t cancel a subscription or delete your account. Subscriptions are managed in your phone’s app store." />
+        <Callout message="This doesn’t cancel a subscription or delete your account. To cancel, go to your phone’s app store." />
         {step === 'failed' && (
           <Callout isError message="Your data couldn’t all be deleted. Please try again." />
         )}

@@ -23,7 +23,9 @@ export function ImportReview({ preview }: ImportReviewProps) {
   return (
     <>
       <Text variant="caption" color="onSurfaceVariant">
-        {preview.fileName} · exported {formatShortDate(new Date(preview.exportedAt))}
+        {preview.fileName}
+        {'\n'}
+        Exported {formatShortDate(new Date(preview.exportedAt))}
       </Text>
       <RecordCountGrid testID="file-counts" counts={preview.counts} />
       {!preview.isComplete && (
@@ -40,8 +42,7 @@ export function ImportReview({ preview }: ImportReviewProps) {
         </ListGroup>
       )}
       <Text variant="caption" color="onSurfaceVariant">
-        These join what is already on this phone. Nothing is added twice, and the latest edit of an
-        entry or pattern is the one that stays.
+        Nothing is added twice, and the latest edit is the one that stays.
       </Text>
       <Button label="Import" onPress={() => void confirmImport({ includesSettings })} />
     </>
