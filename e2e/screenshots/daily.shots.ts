@@ -42,6 +42,17 @@ test('Today and the check-in', async ({ page }) => {
   await captureScreen(page, 'daily-today-gratitude');
 });
 
+test('clearing the intensity', async ({ page }) => {
+  await openApp(page, { scenarios: ['first-day'] });
+  await pressRadio(page, 'Drained');
+  await page.getByRole('slider').click();
+
+  await pressButton(page, 'Clear');
+
+  await captureScreen(page, 'daily-check-in-cleared');
+  await expect(page.getByText('Optional')).toBeVisible();
+});
+
 test('Today at night, and Support', async ({ page }) => {
   const scenarios = ['checked-in', 'support-in-britain'];
   await openApp(page, { scenarios, time: '2027-01-11T22:10:00Z' });

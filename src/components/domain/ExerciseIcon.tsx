@@ -32,7 +32,8 @@ const CATEGORY_DRAWINGS: Record<ExerciseCategory, Drawing> = {
   },
   pmr: { path: 'M9 24l2.5-7 3.5 14 3.5-14 3.5 12c1.5 4 4-9 8-7s4 4 9 3' },
   bodyscan: {
-    path: 'M20 13a4 4 0 1 0 8 0 4 4 0 1 0-8 0M18 25c0-3 2-4.5 6-4.5s6 1.5 6 4.5M12 29h24M19.5 33l1 6M28.5 33l-1 6',
+    path: 'M20.5 13a3.5 3.5 0 1 0 7 0 3.5 3.5 0 1 0-7 0M14 26c3-4 6-5.5 10-5.5s7 1.5 10 5.5M24 21v8l-4.5 9M24 29l4.5 9',
+    dot: [24, 24.5, 3.2],
   },
   senses: { path: 'M10 24c7-12 21-12 28 0-7 12-21 12-28 0z', dot: [24, 24, 4.2] },
   elements: {

@@ -24,7 +24,7 @@ export function CheckInScreen({ navigation, route }: RootScreenProps<'CheckIn'>)
   const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
 
   async function saveCheckIn(): Promise<void> {
-    if (!state) return;
+    if (!state || saveStatus === 'saving') return;
     const now = new Date();
     setSaveStatus('saving');
     try {

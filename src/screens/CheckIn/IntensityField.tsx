@@ -1,4 +1,5 @@
 /** The optional intensity, which is null until the slider is touched and after Clear. */
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
@@ -17,6 +18,14 @@ interface IntensityFieldProps {
 }
 
 export function IntensityField({ value, color, onChange }: IntensityFieldProps) {
+  // Clear mounts a new slider, so that the thumb's return to 0 is never reported as a value.
+  const [sliderKey, setSliderKey] = useState(0);
+
+  function clearValue(): void {
+    setSliderKey(sliderKey + 1);
+    onChange(null);
+  }
+
   return (
     <View>
       <View style={styles.header}>
@@ -29,7 +38,7 @@ export function IntensityField({ value, color, onChange }: IntensityFieldProps) 
           </Text>
         ) : (
           <>
-            <Button label="Clear" variant="text" onPress={() => onChange(null)} />
+            <Button label="Clear" variant="text" onPress={clearValue} />
             <Text aria-hidden variant="heading" align="right" style={styles.value}>
               {value}
             </Text>
@@ -37,6 +46,7 @@ export function IntensityField({ value, color, onChange }: IntensityFieldProps) 
         )}
       </View>
       <Slider
+        key={sliderKey}
         label={LABEL}
         value={value ?? 0}
         valueText={value === null ? 'Not set' : `${value} of ${MAX_INTENSITY}`}
@@ -45,8 +55,6 @@ export function IntensityField({ value, color, onChange }: IntensityFieldProps) 
         step={1}
         color={value === null ? 'outline' : color}
         onChange={onChange}
-        // A touch that leaves the thumb at 0 reports no change, only a release.
-        onCommit={onChange}
       />
       <View aria-hidden style={styles.scale}>
         <Text variant="small" color="onSurfaceVariant">

@@ -41,7 +41,7 @@ export function StateCards({ label, value, onChange }: StateCardsProps) {
             ]}
           >
             <View style={styles.glyphs}>
-              <StateGlyph state={state} size={isShort ? 32 : 56} isSelected={isSelected} />
+              <StateGlyph state={state} size={isShort ? 32 : 60} isSelected={isSelected} />
               {isSelected && <Icon name="checkmark-circle" color={state} />}
             </View>
             <Text variant={isShort ? 'bodyStrong' : 'heading'}>{text.label}</Text>

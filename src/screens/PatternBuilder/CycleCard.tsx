@@ -1,6 +1,7 @@
 /** The live waveform of the pattern, over a band for each phase, with its length and rate. */
 import { StyleSheet, View } from 'react-native';
 
+import { PHASE_COLORS } from './phaseColors';
 import { Waveform } from '../../components/domain/Waveform';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
@@ -10,15 +11,7 @@ import { describeCycle } from '../../rules/patternTimings';
 import { addOpacity } from '../../theme/colorMath';
 import { SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
-import type { ColorToken } from '../../theme/palettes';
-import type { Phase, PhaseType } from '../../types/records';
-
-const BAND_COLORS: Record<PhaseType, ColorToken> = {
-  inhale: 'mobilized',
-  inhale2: 'sympathetic',
-  hold: 'outline',
-  exhale: 'ventral',
-};
+import type { Phase } from '../../types/records';
 
 interface CycleCardProps {
   phases: Phase[];
@@ -38,7 +31,7 @@ export function CycleCard({ phases }: CycleCardProps) {
               key={index}
               style={[
                 styles.band,
-                { flex: seconds, backgroundColor: addOpacity(palette[BAND_COLORS[type]], 0.11) },
+                { flex: seconds, backgroundColor: addOpacity(palette[PHASE_COLORS[type]], 0.14) },
               ]}
             />
           ))}
@@ -46,7 +39,7 @@ export function CycleCard({ phases }: CycleCardProps) {
         <Waveform
           phases={phases}
           width={contentWidth - 2 * SPACING.md}
-          height={isShort ? 44 : 96}
+          height={isShort ? 44 : 112}
           strokeWidth={3}
         />
       </View>

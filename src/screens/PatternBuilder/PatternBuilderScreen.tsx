@@ -127,7 +127,7 @@ export function PatternBuilderScreen({ navigation, route }: RootScreenProps<'Pat
       <TextField
         ref={nameRef}
         label="Name"
-        placeholder="Before bed, on the bus…"
+        placeholder="Before bed"
         hint={`${draft.name.length}/${MAX_PATTERN_NAME_LENGTH}`}
         error={isNameErrorShown ? nameError : null}
         value={draft.name}

@@ -26,17 +26,17 @@ export function CustomPatterns() {
   return (
     <ListGroup
       footnote={
-        hasLockedPatterns ? 'Your patterns are kept, and open again with Premium.' : undefined
+        hasLockedPatterns
+          ? 'Your patterns are kept, and open again with Premium.'
+          : 'Shape a rhythm of your own, half a second at a time.'
       }
     >
       {patterns.map((pattern) => (
         <PatternRow key={pattern.id} pattern={pattern} />
       ))}
       <ListRow
-        aria-label="Custom builder"
-        accessibilityHint={isLocked ? 'Locked. Opens Premium' : 'Creates your own pattern'}
+        accessibilityHint={isLocked ? 'Locked. Opens Premium' : undefined}
         title="Custom builder"
-        subtitle="Shape your own rhythm"
         leading={<IconTile name="add" size={iconSize} />}
         trailing={
           isLocked ? (

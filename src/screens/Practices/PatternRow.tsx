@@ -7,6 +7,7 @@ import { ExerciseRow } from './ExerciseRow';
 import { DeletePatternSheet } from '../../components/domain/DeletePatternSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { useAccess } from '../../hooks/useAccess';
+import { useLayout } from '../../hooks/useLayout';
 import { createPatternExercise } from '../../rules/catalog';
 import { SPACING } from '../../theme/metrics';
 import type { Pattern } from '../../types/records';
@@ -18,11 +19,12 @@ interface PatternRowProps {
 export function PatternRow({ pattern }: PatternRowProps) {
   const navigation = useNavigation();
   const canAccess = useAccess();
+  const { hasLargeText } = useLayout();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.exercise}>
+    <View style={hasLargeText ? styles.column : styles.row}>
+      <View style={hasLargeText ? styles.columnExercise : styles.rowExercise}>
         <ExerciseRow exercise={createPatternExercise(pattern)} />
       </View>
       {canAccess('builder') ? (
@@ -48,6 +50,8 @@ export function PatternRow({ pattern }: PatternRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  exercise: { flex: 1, marginRight: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  column: { alignItems: 'flex-end', paddingBottom: SPACING.md },
+  rowExercise: { flex: 1 },
+  columnExercise: { alignSelf: 'stretch' },
 });

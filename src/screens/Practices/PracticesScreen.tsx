@@ -23,6 +23,7 @@ export function PracticesScreen() {
       {PRACTICE_GROUPS.map((group, index) => (
         <View
           key={group.title}
+          testID="practice-section"
           onLayout={({ nativeEvent }) => setSectionOffset(index, nativeEvent.layout.y)}
         >
           <PracticeSection group={group} />

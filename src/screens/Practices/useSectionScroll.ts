@@ -14,13 +14,9 @@ interface SectionScroll {
   scrollToSection(index: number): void;
 }
 
-function getActiveIndex(sectionOffsets: number[], event: NativeScrollEvent): number {
-  const { contentOffset, contentSize, layoutMeasurement } = event;
-  const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
-  const reachedOffsets = sectionOffsets.filter(
-    (offset) => isAtEnd || offset <= contentOffset.y + ACTIVATION_DISTANCE,
-  );
-  return Math.max(0, reachedOffsets.length - 1);
+interface Jump {
+  offset: number;
+  hasArrived: boolean;
 }
 
 export function useSectionScroll(): SectionScroll {
@@ -28,30 +24,43 @@ export function useSectionScroll(): SectionScroll {
   const [activeIndex, setActiveIndex] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
   const sectionOffsets = useRef<number[]>([]);
-  // The last sections cannot reach the top, so a selected one stays active until the next drag.
-  const hasSelection = useRef(false);
+  // The last sections cannot reach the top, so a jump's target stays active until the list
+  // is dragged or leaves the offset at which the jump ended.
+  const jump = useRef<Jump | null>(null);
+
+  function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    const maxOffset = contentSize.height - layoutMeasurement.height;
+    if (jump.current) {
+      const isAtTarget = Math.abs(contentOffset.y - Math.min(jump.current.offset, maxOffset)) < 1;
+      if (isAtTarget) jump.current.hasArrived = true;
+      if (isAtTarget || !jump.current.hasArrived) return;
+      jump.current = null;
+    }
+    const isAtEnd = contentOffset.y > maxOffset - 1;
+    const reachedOffsets = sectionOffsets.current.filter(
+      (offset) => isAtEnd || offset <= contentOffset.y + ACTIVATION_DISTANCE,
+    );
+    setActiveIndex(Math.max(0, reachedOffsets.length - 1));
+  }
 
   return {
     activeIndex,
     scrollProps: {
       ref: scrollRef,
-      scrollEventThrottle: 32,
+      scrollEventThrottle: 16,
+      onScroll: ({ nativeEvent }) => trackScroll(nativeEvent),
       onScrollBeginDrag() {
-        hasSelection.current = false;
-      },
-      onScrollToTop: () => setActiveIndex(0),
-      onScroll({ nativeEvent }) {
-        if (hasSelection.current) return;
-        setActiveIndex(getActiveIndex(sectionOffsets.current, nativeEvent));
+        jump.current = null;
       },
     },
     setSectionOffset(index, offset) {
       sectionOffsets.current[index] = offset;
     },
     scrollToSection(index) {
-      hasSelection.current = true;
+      const offset = sectionOffsets.current[index] ?? 0;
+      jump.current = { offset, hasArrived: false };
       setActiveIndex(index);
-      scrollRef.current?.scrollTo({ y: sectionOffsets.current[index], animated: !reducesMotion });
+      scrollRef.current?.scrollTo({ y: offset, animated: !reducesMotion });
     },
   };
 }

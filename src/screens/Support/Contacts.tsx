@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { ContactButton } from './ContactButton';
 import { ContactCard } from './ContactCard';
+import { Text } from '../../components/ui/Text';
 import {
   type CrisisLine,
   HELPLINE_DIRECTORY_HOST,
@@ -43,8 +44,11 @@ function GeneralContacts() {
     <>
       <ContactCard eyebrow={DANGER_EYEBROW} title="Call your local emergency number" />
       <ContactCard eyebrow={TALK_EYEBROW} title="Find a helpline near you">
+        <Text variant="caption" color="onSurfaceVariant">
+          {HELPLINE_DIRECTORY_HOST} lists them by country.
+        </Text>
         <ContactButton
-          label={HELPLINE_DIRECTORY_HOST}
+          label="Open the site"
           icon="globe-outline"
           variant="primary"
           url={`https://${HELPLINE_DIRECTORY_HOST}`}

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   titles: { flex: 1, gap: SPACING.xs },
   caution: { flexDirection: 'row', gap: SPACING.xs },
   cautionText: { flex: 1 },
-  button: { marginTop: SPACING.xs },
+  button: { marginTop: SPACING.sm },
 });

@@ -16,12 +16,11 @@ const RING_COLORS = [ON_SOS, PLAYER_PALETTE.primary, SOS_GRADIENT[0]];
 export function SosHero() {
   const { startSos } = useSessionLauncher();
   const { contentWidth, isShort, hasLargeText } = useLayout();
-  const ringSize = contentWidth * 0.78;
+  const ringSize = contentWidth * (isShort ? 0.7 : 0.86);
 
   return (
     <Touchable
       testID="sos-button"
-      aria-label="SOS, start breathing now"
       onPress={startSos}
       style={[styles.hero, !hasLargeText && styles.heightLimit]}
     >
@@ -31,7 +30,7 @@ export function SosHero() {
         end={{ x: 1, y: 1 }}
         style={[styles.gradient, isShort && styles.shortGradient]}
       >
-        <View style={[styles.rings, { right: -ringSize * (hasLargeText ? 0.55 : 0.32) }]}>
+        <View style={[styles.rings, { right: -ringSize * (hasLargeText ? 0.6 : 0.34) }]}>
           <ContourRings size={ringSize} ringCount={16} innerRadius={16} colors={RING_COLORS} />
         </View>
         <Text variant={isShort ? 'title' : 'display'} style={styles.text}>
@@ -51,7 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.hero,
     boxShadow: `0 8px 20px ${addOpacity(SOS_GRADIENT[1], 0.22)}`,
   },
-  heightLimit: { maxHeight: 220 },
+  heightLimit: { maxHeight: 260 },
   gradient: {
     flexGrow: 1,
     justifyContent: 'center',
