@@ -21,6 +21,7 @@ export interface FakeAudio extends AudioService {
   playerOptions: PlayerOptions | null;
   loadedUri: string | null;
   isPlaying: boolean;
+  playCount: number;
   loadDelayMs: number;
   failingOperation: AudioOperation | null;
   getPositionMs(): number;
@@ -86,6 +87,7 @@ export function createFakeAudio(): FakeAudio {
     },
     play() {
       throwIfFailing('play');
+      fake.playCount += 1;
       setPlaying(true);
     },
     pause: () => setPlaying(false),
@@ -104,6 +106,7 @@ export function createFakeAudio(): FakeAudio {
     playerOptions: null,
     loadedUri: null,
     isPlaying: false,
+    playCount: 0,
     loadDelayMs: 0,
     failingOperation: null,
     createTrackFile,
