@@ -9,8 +9,6 @@ import { RADIUS, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import type { Plan } from '../../types/services/account';
 
-export const PLAN_CARD_HEIGHT = 116;
-
 interface PlanCardProps {
   plan: Plan;
   savingPercent: number;
@@ -47,17 +45,22 @@ export function PlanCard({ plan, savingPercent, isSelected, onSelect }: PlanCard
         />
       </View>
       <Text variant="heading">{plan.formattedPrice}</Text>
-      <Text variant="small" color="onSurfaceVariant">
-        a {plan.period}
-        {saving && <Text variant="smallStrong" color="primary">{` · ${saving}`}</Text>}
-      </Text>
+      <View style={styles.terms}>
+        <Text variant="small" color="onSurfaceVariant">
+          a {plan.period}
+        </Text>
+        {saving && (
+          <Text variant="smallStrong" color="primary">
+            {saving}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: PLAN_CARD_HEIGHT,
     flexGrow: 1,
     padding: SPACING.lg,
     borderRadius: RADIUS.card,
@@ -69,4 +72,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingBottom: SPACING.sm,
   },
+  terms: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 /** The plans on sale, or why there are none to show. */
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { PLAN_CARD_HEIGHT, PlanCard } from './PlanCard';
+import { PlanCard } from './PlanCard';
 import type { PlansState } from './usePlans';
 import { Callout } from '../../components/ui/Callout';
 import { Card } from '../../components/ui/Card';
@@ -61,7 +61,7 @@ export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps)
 
 const styles = StyleSheet.create({
   status: { gap: SPACING.xs, justifyContent: 'center' },
-  loading: { minHeight: PLAN_CARD_HEIGHT, alignItems: 'center', gap: SPACING.sm },
+  loading: { flexGrow: 1, alignItems: 'center', gap: SPACING.sm },
   plans: { gap: SPACING.md },
   row: { flexDirection: 'row' },
   column: { flex: 1 },

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BenefitList } from './BenefitList';
+import { OfferBackdrop } from './OfferBackdrop';
 import { PlanPicker } from './PlanPicker';
 import { usePlans } from './usePlans';
-import { ContourRings } from '../../components/domain/ContourRings';
-import { EvergreenBackdrop } from '../../components/domain/EvergreenBackdrop';
 import { LegalLinks } from '../../components/domain/LegalLinks';
 import { Button } from '../../components/ui/Button';
 import { Callout } from '../../components/ui/Callout';
@@ -63,24 +62,19 @@ export function PremiumOffer({ destinationTitle }: PremiumOfferProps) {
       header={<ScreenHeader dismissal="close" />}
       footer={!isCramped && actions}
       contentStyle={styles.content}
-      backdrop={
-        <>
-          <EvergreenBackdrop />
-          <ContourRings size={400} seed={3} style={[styles.rings, isCramped && styles.highRings]} />
-        </>
-      }
+      backdrop={<OfferBackdrop />}
     >
       <View style={styles.introduction}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isShort ? 'heading' : 'title'}>
           Underfoot Premium
         </Text>
-        <Text color="onSurfaceVariant">
-          {destinationTitle ? `Unlock ${destinationTitle}, and more.` : 'More ways to settle.'} SOS
+        <Text variant={isShort ? 'caption' : 'body'} color="onSurfaceVariant">
+          {destinationTitle ? `Unlock ${destinationTitle} and more.` : 'More ways to settle.'} SOS
           and the core tools stay free, always.
         </Text>
       </View>
       <BenefitList />
-      <View style={styles.plans}>
+      <View style={(selectedPlan || plans === 'loading') && styles.plans}>
         <PlanPicker plans={plans} selectedPlanId={selectedPlan?.id} onSelect={setChosenPlanId} />
         {selectedPlan && (
           <Text variant="small" color="onSurfaceVariant" align="center">
@@ -95,9 +89,8 @@ export function PremiumOffer({ destinationTitle }: PremiumOfferProps) {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'flex-end', gap: SPACING.xl, paddingBottom: SPACING.sm },
-  rings: { position: 'absolute', top: -170, right: -120, opacity: 0.7 },
-  highRings: { top: -230, right: -170, opacity: 0.45 },
   introduction: { gap: SPACING.xs },
-  plans: { gap: SPACING.md },
+  // The height of the plans with their terms, so that nothing moves once they load.
+  plans: { minHeight: 160, justifyContent: 'flex-end', gap: SPACING.md },
   actions: { gap: SPACING.sm },
 });

@@ -54,7 +54,6 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
 
   return (
     <StepLayout
-      icon="mail-outline"
       title="Check your email"
       message={`We sent a ${isResent ? 'new' : '6-digit'} code to ${email}. It works for 10 minutes.`}
       footer={

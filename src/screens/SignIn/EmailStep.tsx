@@ -39,7 +39,6 @@ export function EmailStep({ text, onChangeText, onContinue }: EmailStepProps) {
 
   return (
     <StepLayout
-      icon="person-outline"
       title="Sign in"
       message="We’ll email you a code. There’s no password to remember."
       footer={<Button label="Send code" isBusy={pendingName !== null} onPress={sendCode} />}

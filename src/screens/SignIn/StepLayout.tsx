@@ -1,9 +1,8 @@
-/** The frame that both sign-in steps share. */
+/** The frame that both sign-in steps share. It keeps the field high, clear of the keyboard. */
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ContourRings } from '../../components/domain/ContourRings';
-import { Icon, type IconName } from '../../components/ui/Icon';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
@@ -11,29 +10,30 @@ import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/metrics';
 
 interface StepLayoutProps {
-  icon: IconName;
   title: string;
   message: string;
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function StepLayout({ icon, title, message, footer, children }: StepLayoutProps) {
+export function StepLayout({ title, message, footer, children }: StepLayoutProps) {
   const { isShort, hasLargeText } = useLayout();
-  // The field must stay visible above the keyboard and the footer.
   const isCramped = isShort || hasLargeText;
   return (
-    <Screen header={<ScreenHeader />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title={isCramped ? title : undefined} />}
+      footer={footer}
+      backdrop={
+        !isCramped && <ContourRings size={260} ringCount={14} seed={2} style={styles.rings} />
+      }
+    >
       <View style={styles.introduction}>
         {!isCramped && (
-          <ContourRings size={132} ringCount={10} innerRadius={36} seed={2}>
-            <Icon name={icon} color="primary" />
-          </ContourRings>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
         )}
-        <Text role="heading" variant={isCramped ? 'heading' : 'title'} align="center">
-          {title}
-        </Text>
-        <Text variant={isCramped ? 'caption' : 'body'} color="onSurfaceVariant" align="center">
+        <Text variant={isCramped ? 'caption' : 'body'} color="onSurfaceVariant">
           {message}
         </Text>
       </View>
@@ -43,5 +43,6 @@ export function StepLayout({ icon, title, message, footer, children }: StepLayou
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: SPACING.xs },
+  rings: { position: 'absolute', top: -120, right: -80, opacity: 0.6 },
+  introduction: { gap: SPACING.xs },
 });
