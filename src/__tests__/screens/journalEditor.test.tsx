@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { advanceClock, pressButton, pressRadio, typeText } from '../support/app';
 import {
@@ -33,6 +34,15 @@ describe('a new entry', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('button', { name: /Clean sheets/ })).toBeOnTheScreen();
+  });
+
+  it('keeps Save and a way to hide the keyboard in reach while typing', async () => {
+    await openNewEntry(await createJournalServices(), 'Typing');
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 300 } }));
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Hide keyboard' })).toBeOnTheScreen();
   });
 
   it('cannot be saved while blank', async () => {

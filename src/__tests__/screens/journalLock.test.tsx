@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../dev/fakeServices';
 import { openDatabase } from '../../../dev/seeding';
 import { SETTINGS_SLOT } from '../../storage/slots';
 import type { DeviceAuthResult } from '../../types/services/journal';
-import { pressButton, renderApp, setAppStatus, toggleSwitch } from '../support/app';
+import { advanceClock, pressButton, renderApp, setAppStatus } from '../support/app';
 import {
   createJournalServices,
   getEditorText,
@@ -158,7 +158,8 @@ describe('the setting', () => {
       await renderApp({ services });
       await pressButton('Settings');
 
-      await toggleSwitch('Journal lock');
+      fireEvent(screen.getByLabelText('Journal lock'), 'valueChange', !before);
+      await advanceClock(0);
 
       expect((await openDatabase(services).read(SETTINGS_SLOT))?.journalLock).toBe(expected);
     },

@@ -24,7 +24,7 @@ export function DictationMessages({ dictation, isExplanationHidden }: DictationM
       )}
       {visibleError === 'denied' && (
         <Callout
-          message="Voice needs microphone and speech access, which is off for Underfoot. You can still type."
+          message="Voice needs microphone and speech access. You can still type."
           action={{ label: 'Open settings', onPress: () => links.openSystemSettings() }}
         />
       )}

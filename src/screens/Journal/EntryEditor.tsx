@@ -36,14 +36,21 @@ export function EntryEditor({ editor }: EntryEditorProps) {
   const { entry, draft, changeDraft, discardDraft, saveEntry, deleteEntry } = useStore(editor);
   const [openSheet, setOpenSheet] = useState<'delete' | 'discard' | null>(null);
   const isCramped = isShort || hasLargeText;
+  // Above the keyboard, a small screen has room for little more than the text.
+  const isTextOnly = isCramped && isKeyboardVisible;
 
   /** With a target, the pop removes this screen even if a session has opened above it. */
   function closeEditor(): void {
     navigation.dispatch({ ...StackActions.pop(), target: navigation.getState()?.key });
   }
 
-  async function saveAndClose(): Promise<void> {
+  function stopInput(): void {
     dictation.getState().cancel();
+    Keyboard.dismiss();
+  }
+
+  async function saveAndClose(): Promise<void> {
+    stopInput();
     if (!(await saveEntry())) return;
     const isListBelow = navigation.getState()?.routes.some(({ name }) => name === 'Journal');
     if (!isListBelow) showNotice({ message: 'Saved to your journal.', kind: 'info' });
@@ -56,8 +63,7 @@ export function EntryEditor({ editor }: EntryEditorProps) {
   }
 
   function showSheet(sheet: 'delete' | 'discard'): void {
-    dictation.getState().cancel();
-    Keyboard.dismiss();
+    stopInput();
     setOpenSheet(sheet);
   }
 
@@ -97,17 +103,19 @@ export function EntryEditor({ editor }: EntryEditorProps) {
         />
       }
     >
-      <EditorMessages editor={editor} onDiscard={() => showSheet('discard')} />
-      {!(isCramped && isKeyboardVisible) && (
-        <SegmentedControl
-          label="Type of entry"
-          options={ENTRY_TYPE_OPTIONS}
-          value={draft.type}
-          onChange={(type) => changeDraft({ type })}
-        />
+      {!isTextOnly && (
+        <>
+          <EditorMessages editor={editor} onDiscard={() => showSheet('discard')} />
+          <SegmentedControl
+            label="Type of entry"
+            options={ENTRY_TYPE_OPTIONS}
+            value={draft.type}
+            onChange={(type) => changeDraft({ type })}
+          />
+        </>
       )}
       <EntryDetails entry={entry} text={draft.text} />
-      <EntryText editor={editor} dictation={dictation} />
+      <EntryText editor={editor} dictation={dictation} minLineCount={isKeyboardVisible ? 1 : 3} />
       <DictationMessages dictation={dictation} isExplanationHidden={isKeyboardVisible} />
       <ConfirmSheet
         isVisible={openSheet === 'delete'}

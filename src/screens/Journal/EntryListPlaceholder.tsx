@@ -41,7 +41,7 @@ export function EntryListPlaceholder({ isFiltered }: EntryListPlaceholderProps) 
     <EmptyState
       icon="create-outline"
       title="Your reflections will appear here."
-      message="Write or speak a line or two. That’s plenty."
+      message="A line or two is plenty."
     />
   );
 }

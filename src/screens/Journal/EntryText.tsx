@@ -1,6 +1,6 @@
 /** The text field, which gives way to a live transcript during dictation. */
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ENTRY_TYPES } from './entryTypes';
@@ -11,23 +11,26 @@ import { getMaxFontScale } from '../../theme/fontScale';
 import { usePalette } from '../../theme/PaletteContext';
 import { TEXT_VARIANTS } from '../../theme/typography';
 
-const MIN_LINE_COUNT = 3;
+const MAX_FONT_SCALE = getMaxFontScale(TEXT_VARIANTS.prose.fontSize);
 
 interface EntryTextProps {
   editor: EntryEditorStore;
   dictation: DictationStore;
+  minLineCount: number;
 }
 
-export function EntryText({ editor, dictation }: EntryTextProps) {
+export function EntryText({ editor, dictation, minLineCount }: EntryTextProps) {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const transcriptRef = useRef<ScrollView>(null);
   const { draft, changeDraft } = useStore(editor);
   const isRecognizing = useStore(dictation, selectIsRecognizing);
   const partialStartIndex = useStore(dictation, (state) => state.partialStartIndex);
   const { placeholder } = ENTRY_TYPES[draft.type];
+  const lineHeight = TEXT_VARIANTS.prose.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
-    <View style={styles.area}>
+    <View style={[styles.area, { minHeight: minLineCount * lineHeight }]}>
       {isRecognizing ? (
         <ScrollView
           ref={transcriptRef}
@@ -54,7 +57,7 @@ export function EntryText({ editor, dictation }: EntryTextProps) {
           placeholderTextColor={palette.onSurfaceVariant}
           selectionColor={palette.primary}
           keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={getMaxFontScale(TEXT_VARIANTS.prose.fontSize)}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, { color: palette.onSurface }]}
         />
       )}
@@ -64,7 +67,7 @@ export function EntryText({ editor, dictation }: EntryTextProps) {
 
 const styles = StyleSheet.create({
   // The field fills this area and scrolls by itself, which keeps the caret above the keyboard.
-  area: { flexGrow: 1, minHeight: MIN_LINE_COUNT * TEXT_VARIANTS.prose.lineHeight },
+  area: { flexGrow: 1 },
   input: {
     ...StyleSheet.absoluteFill,
     ...TEXT_VARIANTS.prose,
