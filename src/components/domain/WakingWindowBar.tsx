@@ -17,6 +17,8 @@ const TICK_START_MINUTES = Array.from(
 const MIN_TICK_HEIGHT = 6;
 const MAX_TICK_HEIGHT = 52;
 const AXIS_TIMES = ['00:00', '12:00', '00:00'];
+/** Three 12 hour labels must fit on one line. */
+const MAX_AXIS_FONT_SCALE = 1.3;
 
 interface WakingWindowBarProps {
   window: WakingWindow;
@@ -51,7 +53,12 @@ export function WakingWindowBar({ window }: WakingWindowBarProps) {
       </View>
       <View style={styles.row}>
         {AXIS_TIMES.map((clockTime, index) => (
-          <Text key={index} variant="small" color="onSurfaceVariant">
+          <Text
+            key={index}
+            variant="small"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
+          >
             {formatClockTime(clockTime)}
           </Text>
         ))}

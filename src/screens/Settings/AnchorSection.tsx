@@ -1,6 +1,5 @@
 /** Whether anchors arrive, between which times, and how many a day. */
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
 import { AnchorSwitch } from '../../components/domain/AnchorSwitch';
 import { WakingWindowRow } from '../../components/domain/WakingWindowRow';
@@ -9,10 +8,8 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Stepper } from '../../components/ui/Stepper';
 import { useAccess } from '../../hooks/useAccess';
 import { useAnchorsPerDay } from '../../hooks/useAnchorsPerDay';
-import { useLayout } from '../../hooks/useLayout';
 import { useSetting } from '../../hooks/useSetting';
 import { FREE_ANCHORS_PER_DAY } from '../../rules/access';
-import { SPACING } from '../../theme/metrics';
 import { MAX_ANCHORS_PER_DAY } from '../../types/records';
 
 function describeFreeLimit(storedCount: number): string {
@@ -23,7 +20,6 @@ function describeFreeLimit(storedCount: number): string {
 
 export function AnchorSection() {
   const navigation = useNavigation();
-  const { hasLargeText } = useLayout();
   const canAccess = useAccess();
   const [storedCount, setStoredCount] = useSetting('anchorsPerDay');
   const anchorsPerDay = useAnchorsPerDay();
@@ -45,25 +41,20 @@ export function AnchorSection() {
         subtitle="A nudge at random times to breathe for a minute"
       />
       <WakingWindowRow icon="sunny-outline" />
-      <View style={hasLargeText ? styles.stacked : styles.inline}>
-        <View style={styles.label}>
-          <ListRow icon="repeat-outline" title="Per day" />
-        </View>
-        <Stepper
-          label="anchors per day"
-          value={anchorsPerDay}
-          valueText={String(anchorsPerDay)}
-          min={1}
-          max={MAX_ANCHORS_PER_DAY}
-          onChange={changeCount}
-        />
-      </View>
+      <ListRow
+        icon="repeat-outline"
+        title="Per day"
+        trailing={
+          <Stepper
+            label="anchors per day"
+            value={anchorsPerDay}
+            valueText={String(anchorsPerDay)}
+            min={1}
+            max={MAX_ANCHORS_PER_DAY}
+            onChange={changeCount}
+          />
+        }
+      />
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  inline: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs },
-  stacked: { paddingBottom: SPACING.md },
-  label: { flexGrow: 1 },
-});
