@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../dev/fakeServices';
 import { buildCheckIn, buildPattern } from '../../../dev/recordBuilders';
@@ -12,7 +12,6 @@ import {
   openTab,
   pressButton,
   renderApp,
-  toggleSwitch,
 } from '../support/app';
 import { openDataScreen, pickFile, renderDataScreen } from '../support/dataScreen';
 import { buildExportText, delayReads, EXPORT_FIXTURE } from '../support/storage';
@@ -138,7 +137,7 @@ describe('imported settings', () => {
     const text = buildExportText({ settings: { ...DEFAULT_SETTINGS, ...imported } });
     const services = await reviewFile(text, local);
 
-    await toggleSwitch('Use its settings too');
+    fireEvent(screen.getByLabelText('Use its settings too'), 'valueChange', true);
     await pressButton('Import');
 
     expect(await readSettings(services)).toMatchObject(expected);
