@@ -8,6 +8,11 @@ import { useAccess } from '../../hooks/useAccess';
 import { useSessionLauncher } from '../../hooks/useSessionLauncher';
 import type { Exercise } from '../../types/exercise';
 
+/** Adds a word joiner after each en dash, so that a timing such as 4–2–6 wraps as a whole. */
+function preventDashBreaks(text: string): string {
+  return text.replace(/–/g, '–\u2060');
+}
+
 interface ExerciseRowProps {
   exercise: Exercise;
 }
@@ -24,7 +29,7 @@ export function ExerciseRow({ exercise }: ExerciseRowProps) {
     <ListRow
       aria-label={`${exercise.title}, ${subtitle}${isLocked ? ', locked' : ''}`}
       title={exercise.title}
-      subtitle={subtitle}
+      subtitle={preventDashBreaks(subtitle)}
       leading={<ExerciseIcon exercise={exercise} size={iconSize} />}
       trailing={
         isLocked ? (

@@ -16,8 +16,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { getGreeting } from '../../rules/greeting';
 import { SPACING } from '../../theme/metrics';
 
-/** Beyond this scroll offset the SOS hero is mostly hidden, so the header shows SOS. */
-const HERO_HIDDEN_OFFSET = 80;
+/** Beyond this scroll offset the title of the SOS hero is hidden, so the header shows SOS. */
+const HERO_HIDDEN_OFFSET = 40;
 
 export function TodayScreen() {
   const navigation = useNavigation();
