@@ -12,7 +12,7 @@ interface SegmentedRingProps {
   thickness: number;
   /** Fractions of the full ring, which add up to at most 1. */
   segments: { fraction: number; color: string }[];
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function SegmentedRing({ size, thickness, segments, children }: SegmentedRingProps) {

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PRESENCE_PARTS } from './presenceParts';
+import { getPartColor } from './presenceParts';
 import { PresenceSheet } from './PresenceSheet';
 import { SegmentedRing } from '../../components/domain/SegmentedRing';
 import { Card } from '../../components/ui/Card';
@@ -33,14 +33,14 @@ export function PresenceCard({ presence }: PresenceCardProps) {
       : 'It grows with each practice and check-in.';
   const segments = PRESENCE_PART_NAMES.map((name) => ({
     fraction: presence.parts[name].points / MAX_PRESENCE_SCORE,
-    color: palette[PRESENCE_PARTS[name].color],
+    color: getPartColor(name, palette),
   }));
 
   return (
     <>
       <Card
-        aria-label={`Presence, ${presence.score} out of ${MAX_PRESENCE_SCORE}. ${summary}`}
-        accessibilityHint="Shows how the score adds up"
+        aria-label={`${presence.score} presence. ${summary} How it adds up`}
+        accessibilityHint={`The score is out of ${MAX_PRESENCE_SCORE}`}
         onPress={() => setIsSheetVisible(true)}
         style={[styles.card, hasLargeText && styles.stackedCard]}
       >

@@ -1,13 +1,12 @@
 /** Explains the three parts of the presence score. */
-import { StyleSheet, View } from 'react-native';
-
-import { PRESENCE_PARTS } from './presenceParts';
+import { getPartColor, PRESENCE_PART_TEXT } from './presenceParts';
+import { SegmentedRing } from '../../components/domain/SegmentedRing';
 import { ListGroup } from '../../components/ui/ListGroup';
-import { ProgressBar } from '../../components/ui/ProgressBar';
+import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { type Presence, PRESENCE_DAY_COUNT, PRESENCE_PART_NAMES } from '../../rules/presence';
-import { SPACING } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
 
 interface PresenceSheetProps {
   presence: Presence;
@@ -16,6 +15,7 @@ interface PresenceSheetProps {
 }
 
 export function PresenceSheet({ presence, isVisible, onClose }: PresenceSheetProps) {
+  const palette = usePalette();
   return (
     <Sheet isVisible={isVisible} title="Your presence" onClose={onClose}>
       <Text color="onSurfaceVariant">
@@ -24,35 +24,20 @@ export function PresenceSheet({ presence, isVisible, onClose }: PresenceSheetPro
       </Text>
       <ListGroup footnote="Prefer no numbers? You can hide the score and streaks in Settings.">
         {PRESENCE_PART_NAMES.map((name) => {
-          const { label, unit, color } = PRESENCE_PARTS[name];
-          const { value, target, maxPoints } = presence.parts[name];
+          const { label, unit } = PRESENCE_PART_TEXT[name];
+          const { value, target, points, maxPoints } = presence.parts[name];
+          const amount = `${Math.floor(value)} ${value > target ? unit : `of ${target} ${unit}`}`;
+          const segment = { fraction: points / maxPoints, color: getPartColor(name, palette) };
           return (
-            <View key={name} style={styles.part}>
-              <Text variant="bodyStrong">{label}</Text>
-              <ProgressBar label={label} progress={value / target} color={color} />
-              <View style={styles.figures}>
-                <Text variant="caption">
-                  {Math.floor(value)}{' '}
-                  {value > target ? `${unit}, past ${target}` : `of ${target} ${unit}`}
-                </Text>
-                <Text variant="caption" color="onSurfaceVariant">
-                  Up to {maxPoints} points
-                </Text>
-              </View>
-            </View>
+            <ListRow
+              key={name}
+              leading={<SegmentedRing size={44} thickness={6} segments={[segment]} />}
+              title={label}
+              subtitle={`${amount} · ${points === maxPoints ? 'all' : 'up to'} ${maxPoints} points`}
+            />
           );
         })}
       </ListGroup>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  part: { gap: SPACING.sm, paddingVertical: SPACING.md },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.lg,
-  },
-});

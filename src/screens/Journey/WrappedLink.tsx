@@ -15,6 +15,9 @@ import { RADIUS, SPACING } from '../../theme/metrics';
 import { PaletteContext } from '../../theme/PaletteContext';
 import { PLAYER_PALETTE } from '../../theme/palettes';
 
+/** Keeps the rings clear of the text on a narrow phone. */
+const RINGS_SIZE_RATIO = 0.54;
+
 interface WrappedLinkProps {
   month: string;
   hasWrapped: boolean;
@@ -22,7 +25,8 @@ interface WrappedLinkProps {
 
 export function WrappedLink({ month, hasWrapped }: WrappedLinkProps) {
   const navigation = useNavigation();
-  const { hasLargeText } = useLayout();
+  const { contentWidth, hasLargeText } = useLayout();
+  const ringsSize = contentWidth * RINGS_SIZE_RATIO;
   const isLocked = !useAccess()('wrapped');
   const title = `Your ${useFormatters().formatMonthName(parseMonth(month))}`;
   const message = hasWrapped ? 'How you felt, and what helped.' : 'Not enough practice last month.';
@@ -41,18 +45,29 @@ export function WrappedLink({ month, hasWrapped }: WrappedLinkProps) {
       >
         <EvergreenBackdrop />
         {!hasLargeText && (
-          <ContourRings size={220} ringCount={14} innerRadius={20} seed={3} style={styles.rings}>
+          <ContourRings
+            size={ringsSize}
+            ringCount={14}
+            innerRadius={20}
+            seed={3}
+            style={[styles.rings, { right: -ringsSize / 3 }]}
+          >
             <Icon name={isLocked ? 'lock-closed' : 'arrow-forward'} size={20} color="primary" />
           </ContourRings>
         )}
         <View style={[styles.text, !hasLargeText && styles.narrowText]}>
           <Text variant="overline" color="primary">
-            {isLocked ? 'Wrapped · Premium' : 'Monthly wrapped'}
+            Monthly wrapped
           </Text>
           <Text variant="heading">{title}</Text>
           <Text variant="caption" color="onSurfaceVariant">
             {message}
           </Text>
+          {isLocked && (
+            <Text variant="smallStrong" color="primary">
+              Premium
+            </Text>
+          )}
         </View>
       </Touchable>
     </PaletteContext>
@@ -68,7 +83,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: PLAYER_PALETTE.background,
   },
-  rings: { position: 'absolute', right: -64 },
+  rings: { position: 'absolute' },
   text: { gap: SPACING.xs },
   narrowText: { paddingRight: 72 },
 });

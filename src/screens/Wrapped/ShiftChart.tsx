@@ -1,46 +1,48 @@
 /** A dot for each session that began stressed or drained, filled when it ended better. */
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { ChartProps } from './chartProps';
-import { ContourRings } from '../../components/domain/ContourRings';
+import { ContourLines } from '../../components/domain/ContourRings';
 import { usePalette } from '../../theme/PaletteContext';
 
-/** Turning by this angle from one dot to the next fills a disc evenly. */
-const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-/** Fewer dots keep this count's size and spacing. */
-const MIN_LAYOUT_COUNT = 12;
-const DISC_SIZE_RATIO = 0.64;
-const DOT_RADIUS_RATIO = 0.52;
+const STROKE_WIDTH = 1.5;
+const MAX_DOT_RADIUS_RATIO = 0.04;
+const CONTOUR_SIZE_RATIO = 0.8;
+/** The part of the circle that dots may cover; the rest is gaps. */
+const DOT_COVERAGE = 0.7;
 
 export function ShiftChart({ wrapped, width, height }: ChartProps) {
   const palette = usePalette();
   const { shiftCount, ratedCount } = wrapped.shifts;
   const size = Math.min(width, height);
-  const spacing = (size * DISC_SIZE_RATIO) / 2 / Math.sqrt(Math.max(MIN_LAYOUT_COUNT, ratedCount));
+  const maxDotRadius = size * MAX_DOT_RADIUS_RATIO;
+  const circleRadius = size / 2 - maxDotRadius - STROKE_WIDTH;
+  const dotRadius = Math.min(maxDotRadius, (Math.PI * circleRadius * DOT_COVERAGE) / ratedCount);
 
   return (
-    <ContourRings size={size} ringCount={16} seed={3} style={styles.rings}>
-      <Svg width={size} height={size}>
+    <View style={[styles.chart, { width: size, height: size }]}>
+      <ContourLines size={size * CONTOUR_SIZE_RATIO} ringCount={16} seed={3} />
+      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
         {Array.from({ length: ratedCount }, (_, index) => {
-          const distance = spacing * Math.sqrt(index + 0.5);
+          const angle = (2 * Math.PI * index) / ratedCount;
           return (
             <Circle
               key={index}
-              cx={size / 2 + distance * Math.cos(index * GOLDEN_ANGLE)}
-              cy={size / 2 + distance * Math.sin(index * GOLDEN_ANGLE)}
-              r={spacing * DOT_RADIUS_RATIO}
-              fill={index < shiftCount ? palette.primary : palette.background}
-              stroke={palette.primary}
-              strokeWidth={1.5}
+              cx={size / 2 + circleRadius * Math.sin(angle)}
+              cy={size / 2 - circleRadius * Math.cos(angle)}
+              r={dotRadius}
+              fill={index < shiftCount ? palette.primary : 'none'}
+              stroke={index < shiftCount ? palette.primary : palette.outline}
+              strokeWidth={STROKE_WIDTH}
             />
           );
         })}
       </Svg>
-    </ContourRings>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rings: { alignSelf: 'center' },
+  chart: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
 });

@@ -7,6 +7,8 @@ import { TEXT_VARIANTS } from '../../theme/typography';
 
 const COLUMN_COUNT = 7;
 const MARK_SIZE_RATIO = 0.84;
+/** Hides the antialiased edge between two parts of the band. */
+const SEAM_OVERLAP = 1;
 const { fontFamily, fontSize } = TEXT_VARIANTS.smallStrong;
 
 export function StreakChart({ wrapped: { days, longestRun }, width, height }: ChartProps) {
@@ -31,7 +33,7 @@ export function StreakChart({ wrapped: { days, longestRun }, width, height }: Ch
               <Rect
                 x={x}
                 y={y - radius}
-                width={cellWidth}
+                width={cellWidth + SEAM_OVERLAP}
                 height={2 * radius}
                 fill={palette.primary}
               />

@@ -1,6 +1,6 @@
 /** One wrapped card, which is also the image that gets shared. */
 import type { Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CardContent } from './wrappedCards';
 import { ContourRings } from '../../components/domain/ContourRings';
@@ -14,8 +14,9 @@ import { usePalette } from '../../theme/PaletteContext';
 import type { TextVariant } from '../../theme/typography';
 
 const BORDER_WIDTH = 1;
-const SHORT_CHART_HEIGHT = 150;
-const MAX_CHART_HEIGHT = 320;
+/** Fractions of the window's height, which leave room for the card's text and the controls. */
+const CHART_HEIGHT_RATIO = 0.33;
+const SHORT_CHART_HEIGHT_RATIO = 0.27;
 const MAX_SHORT_HEADLINE_LENGTH = 8;
 
 interface WrappedCardProps {
@@ -34,11 +35,12 @@ export function WrappedCard({ wrapped, content, imageRef }: WrappedCardProps) {
   const palette = usePalette();
   const { formatMonthName } = useFormatters();
   const { contentWidth, isShort, hasLargeText } = useLayout();
+  const { height: windowHeight } = useWindowDimensions();
   const { topic, headline, caption, Chart, chartLabel } = content;
+  const isCompact = isShort || hasLargeText;
   const padding = isShort ? SPACING.lg : SPACING.xxl;
   const chartWidth = contentWidth - 2 * (padding + BORDER_WIDTH);
-  const chartHeight =
-    isShort && !hasLargeText ? SHORT_CHART_HEIGHT : Math.min(chartWidth, MAX_CHART_HEIGHT);
+  const chartHeight = windowHeight * (isShort ? SHORT_CHART_HEIGHT_RATIO : CHART_HEIGHT_RATIO);
   const monthStart = parseMonth(wrapped.month);
 
   return (
@@ -57,8 +59,8 @@ export function WrappedCard({ wrapped, content, imageRef }: WrappedCardProps) {
           <Text variant="overline" color="primary">
             {topic}
           </Text>
-          <Text variant={getHeadlineVariant(headline, isShort || hasLargeText)}>{headline}</Text>
-          <Text variant={isShort ? 'caption' : 'prose'}>{caption}</Text>
+          <Text variant={getHeadlineVariant(headline, isCompact)}>{headline}</Text>
+          <Text variant={isCompact ? 'caption' : 'prose'}>{caption}</Text>
         </View>
         <Text variant="small" color="onSurfaceVariant">
           Underfoot · {formatMonthName(monthStart)} {monthStart.getFullYear()}

@@ -80,7 +80,7 @@ function describeMinutes({ totals, days }: Wrapped, { formatNumber }: Formatters
   return {
     topic: 'Your minutes',
     headline: formatNumber(totals.calmMinutes),
-    caption: `calm ${pluralize(totals.calmMinutes, 'minute')}, made one at a time over ${formatCount(totals.sessionCount, 'session')}.`,
+    caption: `calm ${pluralize(totals.calmMinutes, 'minute')} of your own, over ${formatCount(totals.sessionCount, 'session')}.`,
     Chart: MinutesChart,
     chartLabel: `You practised on ${activeDays}. The fullest had ${formatDuration(maxSeconds)}.`,
   };

@@ -43,7 +43,10 @@ export type ProgressStore = StoreApi<ProgressState>;
 type Records = Omit<MonthRecords, 'isComplete'>;
 type Observable<State> = Pick<StoreApi<State>, 'getState' | 'subscribe'>;
 
-interface ProgressDependencies extends StoreDependencies {
+interface ProgressDependencies extends Pick<
+  StoreDependencies,
+  'database' | 'history' | 'notices' | 'settings'
+> {
   journal: Observable<{ revision: number }>;
   session: Observable<{ status: SessionStatus }>;
 }
