@@ -1,10 +1,11 @@
 /** Fails if a release bundle contains development or test code, then prints the bundles' sizes. */
-import { listReleaseModules, measureReleaseSizes } from './releaseExport';
+import { exportStoreBundles, listSizes } from './releaseExport';
 import { assertReleaseModules } from './releaseModules';
 import { formatRows, TABLE_HEADER } from '../benchmarks/measurement';
 
-for (const { platform, modulePaths } of listReleaseModules()) {
+const bundles = exportStoreBundles();
+for (const { platform, modulePaths } of bundles) {
   assertReleaseModules(platform, modulePaths);
   console.log(`${platform}: ${modulePaths.length} modules, none from dev/ or src/__tests__/`);
 }
-console.log(`\n${TABLE_HEADER}\n${formatRows(measureReleaseSizes())}`);
+console.log(`\n${TABLE_HEADER}\n${formatRows(listSizes(bundles))}`);

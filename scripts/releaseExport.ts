@@ -12,6 +12,15 @@ const BYTECODE_BUDGET_MB = 4.5;
 const ASSET_BUDGET_MB = 1;
 /** React Native ships no Hermes compiler for Linux on Arm. */
 const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+const BUNDLE_LABEL = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'Uncompiled JavaScript';
+
+interface ReleaseBundle {
+  platform: string;
+  /** Such as `/src/rules/dates.ts`. */
+  modulePaths: string[];
+  bytecodeMb: number;
+  assetMb: number;
+}
 
 /** From the export's `metadata.json`. Paths are relative to the output directory. */
 interface PlatformExport {
@@ -43,28 +52,34 @@ function getSizeMb(relativePaths: string[]): number {
     .reduce((total, sizeMb) => total + sizeMb, 0);
 }
 
-/** Returns each platform's modules, as paths such as `/src/rules/dates.ts`. */
-export function listReleaseModules(): { platform: string; modulePaths: string[] }[] {
-  return exportRelease(['--source-maps']).map(({ platform, bundle }) => ({
+/** Exports as store builds do: with source maps, which take over the bytecode's debug information. */
+export function exportStoreBundles(): ReleaseBundle[] {
+  return exportRelease(['--source-maps']).map(({ platform, bundle, assets }) => ({
     platform,
     modulePaths: readOutputJson<{ sources: string[] }>(`${bundle}.map`).sources,
+    bytecodeMb: getSizeMb([bundle]),
+    assetMb: getSizeMb(assets.map((asset) => asset.path)),
   }));
 }
 
-/** Exports without source maps, which would take the debug information out of the bytecode. */
-export function measureReleaseSizes(): Measurement[] {
-  return exportRelease([]).flatMap(({ platform, bundle, assets }) => [
+export function listSizes(bundles: ReleaseBundle[]): Measurement[] {
+  return bundles.flatMap(({ platform, bytecodeMb, assetMb }) => [
     {
-      name: `${HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'Uncompiled JavaScript'}, ${platform}`,
-      value: getSizeMb([bundle]),
+      name: `${BUNDLE_LABEL} in a store build, ${platform}`,
+      value: bytecodeMb,
       unit: 'MB',
       budget: BYTECODE_BUDGET_MB,
     },
-    {
-      name: `Assets, ${platform}`,
-      value: getSizeMb(assets.map((asset) => asset.path)),
-      unit: 'MB',
-      budget: ASSET_BUDGET_MB,
-    },
+    { name: `Assets, ${platform}`, value: assetMb, unit: 'MB', budget: ASSET_BUDGET_MB },
   ]);
+}
+
+/** A plain `expo export` keeps the debug information in the bytecode. */
+export function measurePlainExport(): Measurement[] {
+  return exportRelease([]).map(({ platform, bundle }) => ({
+    name: `${BUNDLE_LABEL} with debug information, ${platform}`,
+    value: getSizeMb([bundle]),
+    unit: 'MB',
+    budget: BYTECODE_BUDGET_MB,
+  }));
 }
