@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSession } from '../../../dev/recordBuilders';
 import { seedRecords } from '../../../dev/seeding';
@@ -9,9 +9,8 @@ import {
   openTab,
   pressButton,
   pressElement,
-  relaunchApp,
   renderApp,
-  toggleSwitch,
+  setAppStatus,
 } from '../support/app';
 import { getTimeDaysAgo } from '../support/progress';
 
@@ -26,12 +25,13 @@ describe('a session from 23:58 to 00:03', () => {
     await pressElement(screen.getByTestId('sos-button'));
     await advanceClock(1000);
     await pressButton('Pause');
+    await setAppStatus(services, 'background');
     jest.setSystemTime(new Date(2027, 2, 1, 0, 2));
+    await setAppStatus(services, 'active');
     await pressButton('Resume');
     await advanceClock(59_000);
     await pressElement(screen.getByTestId('end-session'));
     await pressButton('Done');
-    await relaunchApp({ services });
     await openTab('Journey');
   }
 
@@ -84,7 +84,7 @@ describe('a missed day', () => {
     await renderAfterMissedDay();
 
     await pressButton('Settings');
-    await toggleSwitch(/score/i);
+    fireEvent(screen.getByLabelText('Hide score and streaks'), 'valueChange', true);
     await pressButton('Back');
 
     expect(screen.getByTestId('total-sessions')).toHaveTextContent('3');
