@@ -2,7 +2,7 @@
 import { pluralize } from './formatting';
 import { AccountError, hasErrorCode } from '../types/accountError';
 
-export const STORE_ERROR_MESSAGE = 'Couldn’t reach the store, try again.';
+export const STORE_ERROR_MESSAGE = "Couldn't reach the store, try again.";
 const SIGN_IN_AGAIN_MESSAGE = 'Your sign-in has ended. Please sign in again.';
 const SERVER_ERROR_MESSAGE = 'Something went wrong on our side. Please try again in a moment.';
 

@@ -6,9 +6,9 @@ const POINT_COUNT = 20;
 const HEAVY_RING_INTERVAL = 5;
 /** Waves per revolution, with each one's amplitude as a fraction of the outermost radius. */
 const HARMONICS = [
-  { frequency: 2, amplitude: 0.025 },
-  { frequency: 3, amplitude: 0.05 },
-  { frequency: 5, amplitude: 0.022 },
+  { frequency: 2, amplitude: 0.03 },
+  { frequency: 3, amplitude: 0.04 },
+  { frequency: 5, amplitude: 0.03 },
 ];
 const MAX_DEVIATION = HARMONICS.reduce((total, { amplitude }) => total + amplitude, 0);
 
@@ -50,7 +50,7 @@ export function createSmoothLoop(points: Point[]): string {
 
 function getDeviation(angle: number, position: number, seed: number): number {
   return HARMONICS.reduce((total, { frequency, amplitude }) => {
-    const phaseOffset = seed * frequency * frequency + position * 0.9;
+    const phaseOffset = seed * frequency ** 3 + position * 0.9;
     return total + amplitude * Math.sin(frequency * angle + phaseOffset);
   }, 0);
 }

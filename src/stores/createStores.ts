@@ -43,11 +43,10 @@ export function createStores(services: Services, restartApp: () => void): Stores
       anchors,
       journal,
       journalLock,
-      progress,
       restartApp,
     }),
     journal,
-    journalDraft: createJournalDraftStore({ ...core, journal }),
+    journalDraft: createJournalDraftStore(core),
     journalLock,
     progress,
     session,
@@ -56,7 +55,7 @@ export function createStores(services: Services, restartApp: () => void): Stores
 }
 
 /** The only reads that SOS waits for. Their size does not grow with the history. */
-export async function loadLaunchState({ settings, entitlement }: Stores): Promise<void> {
+export async function loadLaunchState({ settings, entitlement }: CoreStores): Promise<void> {
   await Promise.all([settings.getState().load(), entitlement.getState().load()]);
 }
 

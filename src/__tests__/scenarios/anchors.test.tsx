@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createAnchorServices, listPendingTimes, pickWakingWindow } from '../support/anchors';
 import { getSmallestGapMinutes, listTimesOutsideWindow } from '../support/anchorTimes';
-import { pressButton, renderApp } from '../support/app';
+import { pressButton, relaunchApp, renderApp } from '../support/app';
 
 describe('the app stays closed for 3 days', () => {
   async function launchAndWaitThreeDays() {
@@ -25,10 +25,8 @@ describe('the app stays closed for 3 days', () => {
     const services = await launchAndWaitThreeDays();
     const remainingTimes = listPendingTimes(services);
 
-    screen.unmount();
-    await renderApp({ services });
-    screen.unmount();
-    await renderApp({ services });
+    await relaunchApp({ services });
+    await relaunchApp({ services });
 
     const times = listPendingTimes(services);
     expect(times).toHaveLength(30);

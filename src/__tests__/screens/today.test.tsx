@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import type { FakeServices } from '../../../dev/fakeServices';
 import { seedEntitlement } from '../../../dev/seeding';
@@ -31,7 +32,8 @@ it('shows the reason and the caution of the recommendation', async () => {
   expect(screen.getByText(HOLD_CAUTION)).toBeOnTheScreen();
 });
 
-it('shows SOS in the header once the hero has scrolled away', async () => {
+it('shows SOS in the header of a short screen once the hero has scrolled away', async () => {
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } });
   await renderTodayAt('10:00');
   expect(screen.getAllByRole('button', { name: /^SOS/ })).toHaveLength(1);
 

@@ -6,7 +6,7 @@ import type { FakeServices } from '../../../dev/fakeServices';
 import { SAMPLE_EMAIL, seedSignIn, seedSubscriber } from '../../../dev/scenarios/account';
 
 export const DAY_MS = 86_400_000;
-export const STORE_ERROR = 'Couldn’t reach the store, try again.';
+export const STORE_ERROR = "Couldn't reach the store, try again.";
 
 /** The fake auth's log is captured, so that `getLoggedCode` can read it. */
 export async function createSignedOutServices(): Promise<FakeServices> {

@@ -12,6 +12,9 @@ export async function advanceClock(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+// Unmounting stops animations through zero-delay timers, which must run before the clock is reset.
+afterEach(() => advanceClock(1));
+
 /** Stand-ins of a free user who has accepted the disclaimer. */
 export async function createOnboardedServices(settings?: Partial<Settings>): Promise<FakeServices> {
   const services = createFakeServices();
@@ -36,8 +39,11 @@ export async function renderApp({ services }: { services: FakeServices }): Promi
 export async function relaunchApp({ services }: { services: FakeServices }): Promise<void> {
   const storedValues = new Map(services.keyValue.values);
   screen.unmount();
-  await advanceClock(0);
+  await advanceClock(1);
+  // Clearing the timers also resets the fake clock.
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
   services.keyValue.values = storedValues;
   services.appState.setStatus('active');
   await renderApp({ services });

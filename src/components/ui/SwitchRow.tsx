@@ -21,6 +21,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
       {...rowProps}
       trailing={
         <Switch
+          accessible
           // The native switch does not translate `aria-label`.
           accessibilityLabel={rowProps.title}
           value={value}

@@ -13,10 +13,13 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
 import { useLayout } from '../../hooks/useLayout';
+import { CONTOUR_RADIUS } from '../../rules/contours';
 import { formatDuration } from '../../rules/formatting';
-import { MIN_TARGET_SIZE, SPACING } from '../../theme/metrics';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 
 const RESERVED_HEIGHT = 500;
+const SMALL_RINGS_SIZE = 124;
+const INNER_RADIUS = 30;
 
 export function ReadyView() {
   const { exercise } = useOpenSession((session) => session.request);
@@ -24,6 +27,7 @@ export function ReadyView() {
   const { begin } = useSessionActions();
   const { isShort, hasLargeText } = useLayout();
   const stageSize = useStageSize(RESERVED_HEIGHT);
+  const ringsSize = (isShort || hasLargeText) && exercise.caution ? SMALL_RINGS_SIZE : stageSize;
   const hasDurationChoice = exercise.steps.length === 0 && !exercise.cycleCount;
 
   const toggles = (
@@ -53,15 +57,14 @@ export function ReadyView() {
       contentStyle={styles.content}
     >
       <ContourRings
-        size={(isShort || hasLargeText) && exercise.caution ? stageSize * 0.66 : stageSize}
-        ringCount={isShort ? 14 : 22}
-        innerRadius={32}
+        size={ringsSize}
+        ringCount={Math.round(ringsSize / 16)}
+        innerRadius={INNER_RADIUS}
         style={styles.rings}
       >
-        <ExerciseIcon
-          exercise={exercise}
-          size={stageSize * (isShort || hasLargeText ? 0.17 : 0.22)}
-        />
+        <View style={styles.icon}>
+          <ExerciseIcon exercise={exercise} size={(ringsSize * INNER_RADIUS) / CONTOUR_RADIUS} />
+        </View>
       </ContourRings>
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
@@ -79,6 +82,7 @@ export function ReadyView() {
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingBottom: SPACING.sm },
   toggles: { flexDirection: 'row', gap: SPACING.sm },
+  icon: { borderRadius: RADIUS.pill, overflow: 'hidden' },
   rings: { alignSelf: 'center' },
   text: { gap: SPACING.sm },
   footer: { gap: SPACING.md },

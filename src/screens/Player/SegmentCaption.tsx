@@ -8,6 +8,7 @@ import {
   useOpenSession,
   useSegmentCountdown,
 } from './sessionHooks';
+import { useHapticsNotice } from './useHapticsNotice';
 import { Text } from '../../components/ui/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { getSegmentText } from '../../rules/session/wording';
@@ -42,6 +43,7 @@ export function SegmentCaption({
   const segment = useCurrentSegment();
   const { exercise } = useOpenSession((session) => session.request);
   const { label, prompt } = getSegmentText(segment, exercise);
+  const hapticsNotice = useHapticsNotice();
   const variant = isShort ? 'title' : 'display';
 
   function renderDetail() {
@@ -66,7 +68,14 @@ export function SegmentCaption({
         </Text>
         {showsCountdown && !isPaused && segment.kind === 'phase' && <Countdown variant={variant} />}
       </View>
-      <View style={styles.detail}>{renderDetail()}</View>
+      <View style={styles.detail}>
+        {renderDetail()}
+        {hapticsNotice && !isPaused && (
+          <Text variant="small" color="primary" align="center">
+            {hapticsNotice}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
@@ -75,5 +84,5 @@ const styles = StyleSheet.create({
   caption: { gap: SPACING.xs },
   labelRow: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.md },
   countdown: { minWidth: 30, fontVariant: ['tabular-nums'] },
-  detail: { minHeight: DETAIL_HEIGHT },
+  detail: { minHeight: DETAIL_HEIGHT, gap: SPACING.sm },
 });

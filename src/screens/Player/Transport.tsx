@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { CueToggle, PauseButton } from './controls';
 import { useCurrentSegment, useOpenSession } from './sessionHooks';
-import { useHapticsNotice } from './useHapticsNotice';
 import { Text } from '../../components/ui/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { formatCountdown } from '../../rules/formatting';
@@ -17,7 +16,6 @@ function ProgressLine({ showsCycles }: { showsCycles: boolean }) {
   const remainingSeconds = useOpenSession(({ timeline, elapsedMs }) =>
     getSecondsUntil(timeline.durationMs, elapsedMs),
   );
-  const notice = useHapticsNotice();
 
   // A hold after the exhale still belongs to the cycle of that exhale.
   const exhaleIndex = phases.findIndex(({ type }) => type === 'exhale');
@@ -27,7 +25,7 @@ function ProgressLine({ showsCycles }: { showsCycles: boolean }) {
 
   return (
     <Text variant="caption" color="onSurfaceVariant" align="center" style={styles.progress}>
-      {notice ?? (showsCycles ? `Cycle ${cycleNumber} of ${cycleCount} · ${timeLeft}` : timeLeft)}
+      {showsCycles ? `Cycle ${cycleNumber} of ${cycleCount} · ${timeLeft}` : timeLeft}
     </Text>
   );
 }

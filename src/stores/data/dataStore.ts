@@ -30,7 +30,6 @@ interface DataDependencies extends StoreDependencies {
   anchors: AnchorStore;
   journal: JournalStore;
   journalLock: JournalLockStore;
-  progress: unknown;
   restartApp(): void;
 }
 

@@ -34,7 +34,7 @@ export function createJournalDraftStore({
   database,
   notices,
   services,
-}: StoreDependencies & { journal?: unknown }): JournalDraftStore {
+}: StoreDependencies): JournalDraftStore {
   /** Merged into the stored value, so that drafts which could not be read are not overwritten. */
   const unwrittenChanges: DraftChanges = new Map();
   let isWriting = false;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { ContourLines } from '../../../components/domain/ContourRings';
+import { addOpacity } from '../../../theme/colorMath';
 import { RADIUS } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
 import type { TapSide, TimelinePosition } from '../../../types/timeline';
@@ -28,7 +29,11 @@ export function TapPad({ side, height, position }: TapPadProps) {
   return (
     <Animated.View
       testID={`${side}-pad`}
-      style={[styles.pad, { height, backgroundColor: palette.surface }, lightStyle]}
+      style={[
+        styles.pad,
+        { height, backgroundColor: addOpacity(palette.ventral, 0.2) },
+        lightStyle,
+      ]}
     >
       <View style={styles.rings}>
         <ContourLines size={RINGS_SIZE} innerRadius={6} seed={side === 'left' ? 1 : 3} />

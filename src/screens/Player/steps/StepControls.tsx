@@ -25,7 +25,7 @@ export function StepControls({ stepIndex }: { stepIndex: number }) {
 
   const action = stepIndex === steps.length - 1 ? 'Finish' : 'Next';
   const stepNote = steps[stepIndex]?.itemCount
-    ? 'What you type isn’t saved unless you ask.'
+    ? 'Saved only if you ask'
     : `Step ${stepIndex + 1} of ${steps.length}`;
 
   return (
@@ -41,7 +41,6 @@ export function StepControls({ stepIndex }: { stepIndex: number }) {
         <PauseButton size={BUTTON_HEIGHT} isPrimary={false} />
         <Button
           label={isStepHeld ? action : `${action} · ${formatCountdown(countdown)}`}
-          aria-label={action}
           variant={isPaused ? 'secondary' : 'primary'}
           onPress={() => skipSteps(1)}
           style={styles.fill}

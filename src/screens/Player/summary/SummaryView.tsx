@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useStageSize } from '../useStageSize';
 import { FeelingCard } from './FeelingCard';
 import { SaveItemsCard } from './SaveItemsCard';
 import { SummaryStats } from './SummaryStats';
@@ -19,6 +20,9 @@ import { createSessionRecord, MIN_COMPLETED_SECONDS } from '../../../rules/sessi
 import { SPACING } from '../../../theme/metrics';
 import { useOpenSession, useSessionActions } from '../sessionHooks';
 import type { NamedItems } from '../steps/ItemFields';
+
+const RESERVED_HEIGHT = 610;
+const SMALL_RINGS_SIZE = 96;
 
 function SummaryActions() {
   const navigation = useNavigation();
@@ -47,6 +51,7 @@ function SummaryActions() {
 export function SummaryView({ namedItems }: { namedItems: NamedItems }) {
   const { accessibility } = useServices();
   const { isShort, hasLargeText } = useLayout();
+  const stageSize = useStageSize(RESERVED_HEIGHT);
   const session = useOpenSession((current) => current);
   const hasSaveFailed = useAppStore('session', (state) => state.hasSaveFailed);
   const { retrySave } = useSessionActions();
@@ -54,23 +59,20 @@ export function SummaryView({ namedItems }: { namedItems: NamedItems }) {
   const { calmSeconds, breaths, completed } = createSessionRecord(session, []);
   const { exercise } = session.request;
   const title = completed ? 'You stayed with it.' : 'A moment is a start.';
-  const isCompact = isShort || hasLargeText;
+  const ringsSize = isShort || hasLargeText ? SMALL_RINGS_SIZE : stageSize;
 
   useEffect(() => accessibility.announce(title), [accessibility, title]);
 
   return (
-    <Screen
-      footer={<SummaryActions />}
-      contentStyle={[styles.content, isShort && styles.shortContent]}
-    >
+    <Screen footer={<SummaryActions />} contentStyle={isShort && styles.shortContent}>
       <View style={styles.hero}>
         <ContourRings
-          size={isCompact ? 96 : 210}
-          ringCount={isCompact ? 8 : 17}
+          size={ringsSize}
+          ringCount={Math.round(ringsSize / 13)}
           innerRadius={32}
           seed={2}
         >
-          <Icon name="checkmark" size={isCompact ? 18 : 32} color="primary" />
+          <Icon name="checkmark" size={ringsSize / 6} color="primary" />
         </ContourRings>
         <Text role="heading" variant={isShort ? 'heading' : 'title'} align="center">
           {title}
@@ -99,7 +101,6 @@ export function SummaryView({ namedItems }: { namedItems: NamedItems }) {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
   shortContent: { gap: SPACING.md, paddingBottom: SPACING.sm },
   hero: { alignItems: 'center', gap: SPACING.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
