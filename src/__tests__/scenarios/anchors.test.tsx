@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { createAnchorServices, listPendingTimes, pickWakingWindow } from '../support/anchors';
 import { getSmallestGapMinutes, listTimesOutsideWindow } from '../support/anchorTimes';
 import { pressButton, relaunchApp, renderApp } from '../support/app';

@@ -38,7 +38,7 @@ export function ScreenHeader({ title, dismissal = 'back', onDismiss, action }: S
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  side: { flexGrow: 1, minWidth: MIN_TARGET_SIZE },
+  side: { flex: 1, minWidth: MIN_TARGET_SIZE },
   action: { alignItems: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -7,11 +7,12 @@ import { advanceClock, pressButton } from '../../support/app';
 import { FRAME_INTERVAL_MS } from '../../support/frames';
 import { renderExercise } from '../../support/player';
 
+/** `fireGestureHandler` always ends the gesture, so these tests call its callbacks singly. */
 function getHandlers() {
-  return (getByGestureTestId('trace') as PanGesture).handlers as Record<
-    string,
-    (event?: object) => void
-  >;
+  return (getByGestureTestId('trace') as PanGesture).handlers as {
+    onUpdate(point: { x: number; y: number }): void;
+    onFinalize(): void;
+  };
 }
 
 /** Keeps the finger `distance` points beside the dot, which travels straight up the first side. */
@@ -20,7 +21,7 @@ async function followDot(distance: number, durationMs: number): Promise<void> {
   for (let timeMs = 0; timeMs < durationMs; timeMs += FRAME_INTERVAL_MS) {
     const [{ translateX }, { translateY }] =
       screen.getByTestId('trace-dot').props.jestAnimatedStyle.value.transform;
-    getHandlers().onUpdate!({ x: center + translateX + distance, y: center + translateY });
+    getHandlers().onUpdate({ x: center + translateX + distance, y: center + translateY });
     await advanceClock(FRAME_INTERVAL_MS);
   }
 }
@@ -60,7 +61,7 @@ it('counts a lifted finger as off the dot, and continues', async () => {
   await renderTrace();
   await followDot(0, 200);
 
-  getHandlers().onFinalize!();
+  getHandlers().onFinalize();
   await advanceClock(3500);
 
   expect(screen.getByText('Find the dot')).toBeOnTheScreen();
@@ -71,7 +72,7 @@ it('does not count paused time as off the dot', async () => {
   await renderTrace();
   await followDot(0, 200);
   await pressButton('Pause');
-  getHandlers().onFinalize!();
+  getHandlers().onFinalize();
 
   await advanceClock(5000);
   await pressButton('Resume');
