@@ -72,3 +72,15 @@ test('data problems and deletion', async ({ page }) => {
   await pressButton(page, 'Delete everything');
   await captureScreen(page, 'data-delete-failed');
 });
+
+test('data behind the journal lock', async ({ page }) => {
+  await openDataScreen(page, ['first-day', 'export-to-import', 'journal-locked']);
+  await pressButton(page, /^Import data/);
+  await pressButton(page, 'Import');
+  await captureScreen(page, 'data-import-locked');
+  await pressButton(page, 'OK');
+
+  await pressButton(page, /^Delete all data/);
+  await pressButton(page, 'Delete everything');
+  await captureScreen(page, 'data-delete-locked');
+});

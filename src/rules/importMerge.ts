@@ -8,12 +8,12 @@ const BUILTIN_IDS = new Set([
   ...Object.keys(BUILTIN_PHASES),
 ]);
 
-/** True when `imported` should be stored. A tie keeps the local record. */
+/** True when `record` was updated after `other`, or there is no `other`. A tie is false. */
 export function isNewerRecord(
-  imported: { updatedAt: string },
-  local: { updatedAt: string } | undefined,
+  record: { updatedAt: string },
+  other: { updatedAt: string } | undefined,
 ): boolean {
-  return !local || Date.parse(imported.updatedAt) > Date.parse(local.updatedAt);
+  return !other || Date.parse(record.updatedAt) > Date.parse(other.updatedAt);
 }
 
 /** Whatever the file claims, its pattern is a premium custom one that shadows no built-in id. */

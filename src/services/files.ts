@@ -4,11 +4,21 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { FileService } from '../types/services/files';
+import type { FileService, PickResult } from '../types/services/files';
 
 const SHARE_DIRECTORY_NAME = 'exports';
 /** Android resolves `shareAsync` before the receiving app has always opened the file. */
 const ANDROID_DELETION_DELAY_MS = 60_000;
+
+async function readText(file: File, fileName: string): Promise<PickResult> {
+  try {
+    return { status: 'picked', fileName, text: await file.text() };
+  } catch {
+    // iOS also rejects a file that it cannot decode. Only an unreadable one fails `bytes` too.
+    await file.bytes();
+    return { status: 'notUtf8' };
+  }
+}
 
 export function createFileService(): FileService {
   let deletionTimer: ReturnType<typeof setTimeout> | undefined;
@@ -50,7 +60,7 @@ export function createFileService(): FileService {
       const file = new File(asset.uri);
       try {
         if ((asset.size ?? file.size) > maxByteCount) return { status: 'tooLarge' };
-        return { status: 'picked', fileName: asset.name, text: await file.text() };
+        return await readText(file, asset.name);
       } finally {
         // iOS hands over a temporary copy; on Android the URI is the user's own file.
         if (Platform.OS === 'ios') file.delete();

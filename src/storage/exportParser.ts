@@ -31,12 +31,18 @@ export class ExportFileError extends Error {
   }
 }
 
+function hasOtherEncoding(text: string): boolean {
+  // Bytes that are not UTF-8 decode to U+FFFD; so does a last character that was cut in half.
+  const hasInvalidBytes = text.slice(0, -1).includes('\uFFFD');
+  // UTF-16 without a byte order mark is valid UTF-8, with a zero byte in its first character.
+  return hasInvalidBytes || text.slice(0, 2).includes('\0');
+}
+
 function parseJson(fileText: string): unknown {
   // `trim` also removes a byte order mark.
   const text = fileText.trim();
   if (text === '') throw new ExportFileError({ type: 'empty' });
-  // Bytes that are not UTF-8 decode to U+FFFD; so does a last character that was cut in half.
-  if (text.slice(0, -1).includes('\uFFFD')) throw new ExportFileError({ type: 'notUtf8' });
+  if (hasOtherEncoding(text)) throw new ExportFileError({ type: 'notUtf8' });
   try {
     return JSON.parse(text);
   } catch {

@@ -28,9 +28,13 @@ interface ExportFile {
   isComplete: boolean;
 }
 
-/** One record a line keeps a long history readable without doubling its size. */
-function formatList(lines: string[]): string {
-  return lines.length === 0 ? '[]' : `[\n${lines.join(',\n')}\n]`;
+/** Returns the pieces of a list with one record a line, which keeps a long history readable. */
+function formatList(lines: string[]): string[] {
+  if (lines.length === 0) return ['[]'];
+  const pieces = ['[\n'];
+  for (const line of lines) pieces.push(line, ',\n');
+  pieces[pieces.length - 1] = '\n]';
+  return pieces;
 }
 
 /** Escapes U+FFFD, so that the parser finds it only where a file's encoding was changed. */
@@ -113,6 +117,10 @@ export async function createExportFile(
     corruptValues: formatValue(await readCorruptValues(database, unreadable)),
     unreadable: formatValue(unreadable),
   };
-  const members = Object.entries(fields).map(([name, value]) => `"${name}": ${value}`);
-  return { text: `{\n${members.join(',\n')}\n}\n`, isComplete: unreadable.length === 0 };
+  // The text is joined once, since each copy of a long history blocks the thread.
+  const pieces = Object.entries(fields).flatMap(([name, value], index) =>
+    [`${index === 0 ? '{' : ','}\n"${name}": `].concat(value),
+  );
+  pieces.push('\n}\n');
+  return { text: pieces.join(''), isComplete: unreadable.length === 0 };
 }

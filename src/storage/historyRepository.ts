@@ -41,16 +41,23 @@ async function readMonthRecords(transaction: Transaction, month: string): Promis
   };
 }
 
-async function readMonthTotals(transaction: Transaction, month: string): Promise<DayTotalsResult> {
-  const key = getTotalsKey(month);
-  const stored = v.safeParse(storedTotalsSchema, await transaction.readRaw(key).catch(() => null));
-  if (stored.success) return { days: stored.output, isComplete: true };
+/** Returns null when the totals are missing, invalid or unreadable. */
+async function readStoredTotals(
+  { readRaw }: Transaction,
+  month: string,
+): Promise<DayTotalsResult | null> {
+  const text = await readRaw(getTotalsKey(month)).catch(() => null);
+  const result = v.safeParse(storedTotalsSchema, text);
+  return result.success ? { days: result.output, isComplete: true } : null;
+}
 
+async function recountTotals(transaction: Transaction, month: string): Promise<DayTotalsResult> {
   const { sessions, checkIns, isComplete } = await readMonthRecords(transaction, month);
   const days = calculateDayTotals(sessions, checkIns);
   if (isComplete) {
+    const slot = { key: getTotalsKey(month), schema: v.array(dayTotalsSchema) };
     // A failed write only means that the next read recounts again.
-    await transaction.write({ key, schema: v.array(dayTotalsSchema) }, days).catch(() => undefined);
+    await transaction.write(slot, days).catch(() => undefined);
   }
   return { days, isComplete };
 }
@@ -91,7 +98,7 @@ export function readMonth(database: Database, month: string): Promise<MonthRecor
 
 /** Stores the totals of `month` now, so that the next `readDayTotals` does not recount it. */
 export async function storeMonthTotals(database: Database, month: string): Promise<void> {
-  await database.transact((transaction) => readMonthTotals(transaction, month));
+  await database.transact((transaction) => recountTotals(transaction, month));
 }
 
 /** Returns the months that hold a session or a check-in, oldest first. */
@@ -108,9 +115,17 @@ export async function listMonths(database: Database): Promise<string[]> {
 /** Reads the stored totals of every month, and recounts the months that changed. */
 export async function readDayTotals(database: Database): Promise<DayTotalsResult> {
   const months = await listMonths(database);
-  const results = await database.transact((transaction) =>
-    Promise.all(months.map((month) => readMonthTotals(transaction, month))),
+  const storedResults = await database.transact((transaction) =>
+    Promise.all(months.map((month) => readStoredTotals(transaction, month))),
   );
+  const results: DayTotalsResult[] = [];
+  for (const [index, month] of months.entries()) {
+    // Each recount is its own transaction, so that a save waits for one month at most.
+    results.push(
+      storedResults[index] ??
+        (await database.transact((transaction) => recountTotals(transaction, month))),
+    );
+  }
   return {
     days: results.flatMap(({ days }) => days),
     isComplete: results.every(({ isComplete }) => isComplete),

@@ -3,7 +3,7 @@
  * can stop anywhere and be repeated. It rejects rather than replace a record that it cannot read.
  */
 import type { Database } from './database';
-import { DRAFT_SLOT } from './draftRepository';
+import { updateDrafts } from './draftRepository';
 import { countRecords, type ExportData, type ExportRecords } from './exportFormat';
 import { STEPS_PER_MONTH } from './exportWriter';
 import {
@@ -19,6 +19,7 @@ import {
   getEntryKey,
   listEntryKeys,
   readEntries,
+  readEntry,
   saveEntry,
 } from './journalRepository';
 import {
@@ -29,6 +30,7 @@ import {
 import { MILESTONES_SLOT, PATTERNS_SLOT } from './slots';
 import { isNewerRecord, toCustomPattern } from '../rules/importMerge';
 import type { ImportResult } from '../types/dataTransfer';
+import type { JournalDraft } from '../types/journal';
 import type { CheckIn, JournalEntry, Pattern, Session } from '../types/records';
 
 interface MonthBatch {
@@ -131,13 +133,25 @@ function mergePatterns(database: Database, importedPatterns: Pattern[]): Promise
   });
 }
 
-/** Adds the milestones, the drafts and the corrupt values that this phone lacks. */
+/** Runs after `mergeEntries`. A draft whose entry was saved since the export would undo that save. */
+async function mergeDrafts(database: Database, data: ExportData): Promise<void> {
+  const currentDrafts: JournalDraft[] = [];
+  for (const draft of data.drafts) {
+    const stored = await readEntry(database, draft.id);
+    const exported = data.journalEntries.find(({ id }) => id === draft.id);
+    if (!stored || !isNewerRecord(stored, exported)) currentDrafts.push(draft);
+  }
+  if (currentDrafts.length === 0) return;
+  await updateDrafts(database, (localDrafts) => [
+    ...claimNewRecords(currentDrafts, new Set(localDrafts.map(({ id }) => id))),
+    ...localDrafts,
+  ]);
+}
+
+/** Adds the milestones and the corrupt values that this phone lacks. */
 function mergeSingleValues(database: Database, data: ExportData): Promise<void> {
   return database.transact(async ({ read, readRaw, write, writeRaw }) => {
     await write(MILESTONES_SLOT, { ...data.milestones, ...(await read(MILESTONES_SLOT)) });
-    const localDrafts = (await read(DRAFT_SLOT)) ?? [];
-    const newDrafts = claimNewRecords(data.drafts, new Set(localDrafts.map(({ id }) => id)));
-    if (newDrafts.length > 0) await write(DRAFT_SLOT, [...newDrafts, ...localDrafts]);
     for (const [key, text] of Object.entries(data.corruptValues)) {
       if ((await readRaw(key)) === null) await writeRaw({ key }, text);
     }
@@ -164,6 +178,7 @@ export async function importRecords(
     ...(await mergeHistory(database, localMonths, batches, advance)),
     journalEntries: await mergeEntries(database, data.journalEntries, advance),
   };
+  await mergeDrafts(database, data);
   return {
     counts: countRecords(saved),
     hasChanges: Object.values(saved).some((records) => records.length > 0),

@@ -1,10 +1,13 @@
 /**
- * Records stored as one array per month. While a month's key cannot be read it must not be
- * written, so new records go to an overflow key that the next successful save merges back.
+ * Records stored as one array per month. A key that cannot be read must not be written, so a save
+ * goes to the overflow key after it, and a later save merges the overflow back.
  */
 import * as v from 'valibot';
 
 import type { Slot, Transaction } from './database';
+
+/** A month's keys. Where two hold the same id, the later key has the newer record. */
+const KEY_SUFFIXES = ['', ':overflow', ':overflow-2'];
 
 interface Identified {
   id: string;
@@ -18,10 +21,20 @@ export interface MonthlyCollection<Item> {
   upsert(transaction: Transaction, month: string, items: Item[]): Promise<void>;
 }
 
+/** One of a month's keys; `items` is null when its read was rejected. */
+interface SlotContent<Item> {
+  slot: Slot<Item[]>;
+  items: Item[] | null;
+}
+
 function mergeById<Item extends Identified>(older: Item[], newer: Item[]): Item[] {
   if (newer.length === 0) return older;
   const newerById = new Map(newer.map((item) => [item.id, item]));
   return [...older.filter(({ id }) => !newerById.has(id)), ...newerById.values()];
+}
+
+function mergeContents<Item extends Identified>(contents: SlotContent<Item>[]): Item[] {
+  return contents.map(({ items }) => items ?? []).reduce(mergeById);
 }
 
 export function createMonthlyCollection<Item extends Identified>(
@@ -31,42 +44,41 @@ export function createMonthlyCollection<Item extends Identified>(
 ): MonthlyCollection<Item> {
   const schema = v.array(itemSchema);
 
-  function getSlots(month: string): Record<'main' | 'overflow', Slot<Item[]>> {
-    const main = { key: `${keyPrefix}${month}`, schema, derivedKey: getDerivedKey(month) };
-    return { main, overflow: { ...main, key: `${main.key}:overflow` } };
-  }
-
-  /** Returns null when the read rejects. */
-  function tryRead(transaction: Transaction, slot: Slot<Item[]>): Promise<Item[] | null> {
-    return transaction.read(slot).then(
-      (items) => items ?? [],
-      () => null,
+  function readContents({ read }: Transaction, month: string): Promise<SlotContent<Item>[]> {
+    const derivedKey = getDerivedKey(month);
+    return Promise.all(
+      KEY_SUFFIXES.map((suffix) => {
+        const slot = { key: `${keyPrefix}${month}${suffix}`, schema, derivedKey };
+        return read(slot).then(
+          (items) => ({ slot, items: items ?? [] }),
+          () => ({ slot, items: null }),
+        );
+      }),
     );
   }
 
   return {
     keyPrefix,
     async read(transaction, month) {
-      const slots = getSlots(month);
-      const main = await tryRead(transaction, slots.main);
-      const overflow = await tryRead(transaction, slots.overflow);
+      const contents = await readContents(transaction, month);
       return {
-        items: mergeById(main ?? [], overflow ?? []),
-        isComplete: main !== null && overflow !== null,
+        items: mergeContents(contents),
+        isComplete: contents.every(({ items }) => items !== null),
       };
     },
-    async upsert(transaction, month, items) {
+    async upsert(transaction, month, newItems) {
       // One invalid item would invalidate the month. Stored items are validated by the read.
-      v.assert(schema, items);
-      const slots = getSlots(month);
-      const main = await tryRead(transaction, slots.main);
-      const overflow = await tryRead(transaction, slots.overflow);
-      if (main === null && overflow === null) throw new Error(`cannot read ${slots.main.key}`);
+      v.assert(schema, newItems);
+      const contents = await readContents(transaction, month);
+      const lastUnreadableIndex = contents.map(({ items }) => items).lastIndexOf(null);
+      const [target, ...overflows] = contents.slice(lastUnreadableIndex + 1);
+      if (!target) throw new Error(`cannot read ${keyPrefix}${month}`);
 
-      const recentItems = mergeById(overflow ?? [], items);
-      if (main === null) return transaction.writeRaw(slots.overflow, JSON.stringify(recentItems));
-      await transaction.writeRaw(slots.main, JSON.stringify(mergeById(main, recentItems)));
-      if (overflow?.length) await transaction.remove(slots.overflow);
+      const mergedItems = mergeById(mergeContents([target, ...overflows]), newItems);
+      await transaction.writeRaw(target.slot, JSON.stringify(mergedItems));
+      for (const { slot, items } of overflows) {
+        if (items?.length) await transaction.remove(slot);
+      }
     },
   };
 }

@@ -3,8 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type NoticeStore, showError, showReadError } from './noticeStore';
 import { DEFAULT_SETTINGS } from '../data/defaultSettings';
 import type { Database } from '../storage/database';
+import { readSettings } from '../storage/settingsRepository';
 import { SETTINGS_SLOT } from '../storage/slots';
 import type { Settings } from '../types/records';
+
+const DAMAGED_MESSAGE =
+  'Your settings had to be reset. To be safe, the journal lock is on. You can turn it off in Settings.';
 
 interface SettingsState {
   settings: Settings;
@@ -21,29 +25,31 @@ export function createSettingsStore(database: Database, notices: NoticeStore): S
   /** Changes since launch. They are merged into the stored value, so defaults never replace it. */
   let changes: Partial<Settings> = {};
 
-  function applyChanges(stored: Settings | null): Settings {
-    return { ...(stored ?? DEFAULT_SETTINGS), ...changes };
+  function applyChanges(settings: Settings): Settings {
+    return { ...settings, ...changes };
   }
 
-  return createStore<SettingsState>((set, get) => ({
-    settings: DEFAULT_SETTINGS,
-    isLoaded: false,
-    async load() {
-      try {
-        set({ settings: applyChanges(await database.read(SETTINGS_SLOT)), isLoaded: true });
-      } catch {
-        showReadError(notices);
-      }
-    },
-    async updateSettings(change) {
-      changes = { ...changes, ...change };
-      set({ settings: applyChanges(get().settings) });
-      try {
-        const stored = await database.update(SETTINGS_SLOT, applyChanges);
-        if (!get().isLoaded) set({ settings: applyChanges(stored), isLoaded: true });
-      } catch {
-        showError(notices, 'That change applies for now, but couldn’t be saved to your phone.');
-      }
-    },
-  }));
+  return createStore<SettingsState>((set, get) => {
+    async function loadSettings(): Promise<void> {
+      const { settings, isDamaged } = await database.transact(readSettings);
+      if (isDamaged) showError(notices, DAMAGED_MESSAGE);
+      set({ settings: applyChanges(settings), isLoaded: true });
+    }
+
+    return {
+      settings: DEFAULT_SETTINGS,
+      isLoaded: false,
+      load: () => loadSettings().catch(() => showReadError(notices)),
+      async updateSettings(change) {
+        changes = { ...changes, ...change };
+        set({ settings: applyChanges(get().settings) });
+        try {
+          if (!get().isLoaded) await loadSettings();
+          await database.update(SETTINGS_SLOT, (stored) => applyChanges(stored ?? get().settings));
+        } catch {
+          showError(notices, 'That change applies for now, but couldn’t be saved to your phone.');
+        }
+      },
+    };
+  });
 }

@@ -39,4 +39,4 @@ export type Transfer =
   | { status: 'imported'; result: ImportResult; hasImportedSettings: boolean }
   | { status: 'fileRejected'; problem: FileProblem }
   | { status: 'exportLocked' | 'exportIncomplete' | 'exportFailed' }
-  | { status: 'readFailed' | 'importStopped' | 'importFailed' };
+  | { status: 'readFailed' | 'importLocked' | 'importStopped' | 'importFailed' };

@@ -2,15 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices, type FakeServices } from '../../../dev/fakeServices';
 import { seedSettings } from '../../../dev/seeding';
+import type { Settings } from '../../types/records';
 import { advanceClock, pressButton } from '../support/app';
 import { deleteAllData, renderDataScreen } from '../support/dataScreen';
 import { STORAGE_FIXTURE } from '../support/storage';
 
 /** A signed-in subscriber with six anchors a day, so that signing out changes their number. */
-async function renderSubscriber(): Promise<FakeServices> {
+async function renderSubscriber(settings?: Partial<Settings>): Promise<FakeServices> {
   const services = createFakeServices();
   services.keyValue.values = new Map(Object.entries(STORAGE_FIXTURE));
-  await seedSettings(services, { anchorsPerDay: 6 });
+  await seedSettings(services, { anchorsPerDay: 6, ...settings });
   await services.tokenStore.setToken('token');
   services.server.outage = 'offline';
   services.notifications.permission = 'granted';
@@ -37,6 +38,25 @@ describe('delete all data', () => {
     await pressButton('Cancel');
 
     expect(keyValue.values).toEqual(expectedValues);
+  });
+
+  it('deletes nothing when the journal lock is not passed', async () => {
+    const { deviceAuth, keyValue } = await renderSubscriber({ journalLock: true });
+    const expectedValues = new Map(keyValue.values);
+    deviceAuth.result = 'cancelled';
+
+    await deleteAllData();
+
+    expect(screen.getByText(/needs unlocking first/)).toBeOnTheScreen();
+    expect(keyValue.values).toEqual(expectedValues);
+  });
+
+  it('clears storage once the journal lock is passed', async () => {
+    const { keyValue } = await renderSubscriber({ journalLock: true });
+
+    await deleteAllData();
+
+    expect(keyValue.values.has('patterns')).toBe(false);
   });
 
   it('clears storage and returns to onboarding', async () => {

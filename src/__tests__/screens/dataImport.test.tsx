@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../dev/fakeServices';
 import { buildCheckIn, buildPattern } from '../../../dev/recordBuilders';
@@ -12,6 +12,7 @@ import {
   openTab,
   pressButton,
   renderApp,
+  toggleSwitch,
 } from '../support/app';
 import { openDataScreen, pickFile, renderDataScreen } from '../support/dataScreen';
 import { buildExportText, delayReads, EXPORT_FIXTURE } from '../support/storage';
@@ -91,6 +92,17 @@ describe('import', () => {
     expect(screen.getByRole('button', { name: /^Evening.*, locked$/ })).toBeOnTheScreen();
   });
 
+  it('writes nothing when the journal lock is not passed', async () => {
+    const services = await reviewFile(EXPORT_FIXTURE, { journalLock: true });
+    const expectedValues = new Map(services.keyValue.values);
+    services.deviceAuth.result = 'cancelled';
+
+    await pressButton('Import');
+
+    expect(screen.getByText('Your journal is locked')).toBeOnTheScreen();
+    expect(services.keyValue.values).toEqual(expectedValues);
+  });
+
   it('shows progress and can be stopped', async () => {
     const services = await reviewFile(EXPORT_FIXTURE);
     delayReads(services.keyValue, 100);
@@ -137,7 +149,7 @@ describe('imported settings', () => {
     const text = buildExportText({ settings: { ...DEFAULT_SETTINGS, ...imported } });
     const services = await reviewFile(text, local);
 
-    fireEvent(screen.getByLabelText('Use its settings too'), 'valueChange', true);
+    await toggleSwitch('Use its settings too');
     await pressButton('Import');
 
     expect(await readSettings(services)).toMatchObject(expected);
@@ -147,6 +159,8 @@ describe('imported settings', () => {
 describe('a file that cannot be imported', () => {
   it.each([
     [/isn’t an Underfoot export/, { text: '{"notes": []}' }],
+    [/is empty/, { text: '' }],
+    [/save it as UTF-8/, { text: '\uFFFD\uFFFD{\0' }],
     [/cut short/, { text: EXPORT_FIXTURE.slice(0, 900) }],
     [/from a newer Underfoot/, { text: buildExportText({ formatVersion: 2 }) }],
     [/up to 64 MB/, { text: EXPORT_FIXTURE, byteCount: 64 * 1024 * 1024 + 1 }],
@@ -161,6 +175,16 @@ describe('a file that cannot be imported', () => {
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(services.keyValue.values).toEqual(expectedValues);
+  });
+
+  it('gets the encoding message when the phone cannot decode it', async () => {
+    const services = await createOnboardedServices();
+    await renderDataScreen({ services });
+    services.files.pickTextFile = async () => ({ status: 'notUtf8' });
+
+    await pressButton(/^Import data/);
+
+    expect(screen.getByText(/save it as UTF-8/)).toBeOnTheScreen();
   });
 
   it('gets a message when it cannot be opened', async () => {

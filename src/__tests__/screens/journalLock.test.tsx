@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../dev/fakeServices';
 import { openDatabase } from '../../../dev/seeding';
 import { SETTINGS_SLOT } from '../../storage/slots';
 import type { DeviceAuthResult } from '../../types/services/journal';
-import { advanceClock, pressButton, renderApp, setAppStatus } from '../support/app';
+import { pressButton, renderApp, setAppStatus, toggleSwitch } from '../support/app';
 import {
   createJournalServices,
   getEditorText,
@@ -79,6 +79,27 @@ describe('opening the journal', () => {
     await pressButton('Journal');
 
     expect(screen.getByText(LOCKED_TITLE)).toBeOnTheScreen();
+  });
+
+  it('stays locked after the settings were damaged', async () => {
+    const services = await createLockServices('cancelled');
+    services.keyValue.values.set(SETTINGS_SLOT.key, '{"cut');
+    await renderApp({ services });
+
+    await pressButton('I understand');
+    await pressButton('Journal');
+
+    expect(screen.getByText(LOCKED_TITLE)).toBeOnTheScreen();
+  });
+
+  it('shows no draft while locked', async () => {
+    const services = await createLockServices('passed');
+    await openNewEntry(services, 'Half a thought');
+    await pressButton('Close');
+
+    await leaveAndReturn(services);
+
+    expect(screen.queryByText('Half a thought', { includeHiddenElements: true })).toBeNull();
   });
 });
 
@@ -158,8 +179,7 @@ describe('the setting', () => {
       await renderApp({ services });
       await pressButton('Settings');
 
-      fireEvent(screen.getByLabelText('Journal lock'), 'valueChange', !before);
-      await advanceClock(0);
+      await toggleSwitch('Journal lock');
 
       expect((await openDatabase(services).read(SETTINGS_SLOT))?.journalLock).toBe(expected);
     },

@@ -10,7 +10,7 @@ const PICKED_URIS = {
   android: 'content://com.android.providers.downloads.documents/document/7',
 };
 
-const mockDisk = { files: new Map<string, string>(), isFull: false };
+const mockDisk = { files: new Map<string, string>(), isFull: false, isUtf8: true };
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -44,7 +44,13 @@ jest.mock('expo-file-system', () => {
       mockDisk.files.set(this.uri, text);
     }
     async text(): Promise<string | undefined> {
+      if (!this.exists) throw new Error('there is no such file');
+      if (!mockDisk.isUtf8) throw new Error('the text encoding cannot be determined');
       return mockDisk.files.get(this.uri);
+    }
+    async bytes(): Promise<Uint8Array> {
+      if (!this.exists) throw new Error('there is no such file');
+      return new Uint8Array();
     }
   }
   return { Directory: Entry, File, Paths: { cache: 'file:///cache' } };
@@ -65,6 +71,7 @@ function arrangePickedFile(platform: 'ios' | 'android', size: number | undefined
 beforeEach(() => {
   mockDisk.files.clear();
   mockDisk.isFull = false;
+  mockDisk.isUtf8 = true;
   jest.mocked(shareAsync).mockReset();
 });
 
@@ -167,6 +174,20 @@ describe('pickTextFile', () => {
       expect(mockDisk.files.size).toBe(0);
     },
   );
+
+  it('reports a file that iOS can read but not decode', async () => {
+    arrangePickedFile('ios', 7);
+    mockDisk.isUtf8 = false;
+
+    expect(await createFileService().pickTextFile(100)).toEqual({ status: 'notUtf8' });
+  });
+
+  it('rejects when the file cannot be read', async () => {
+    arrangePickedFile('android', 7);
+    mockDisk.files.clear();
+
+    await expect(createFileService().pickTextFile(100)).rejects.toThrow('no such file');
+  });
 
   it('never deletes the original on Android', async () => {
     arrangePickedFile('android', 7);

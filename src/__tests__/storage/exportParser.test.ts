@@ -23,6 +23,7 @@ describe('parseExportFile', () => {
   });
 
   it.each([
+    ['an empty file', '', 'empty'],
     ['only white space', ' \n', 'empty'],
     ['a CSV file', 'date,minutes\n2027-03-01,3', 'notExport'],
     ['an RTF file', '{\\rtf1 notes}', 'notExport'],
@@ -30,6 +31,13 @@ describe('parseExportFile', () => {
     ['JSON null', 'null', 'notExport'],
     ['Latin-1 text', Buffer.from(EXPORT_FIXTURE, 'latin1').toString(), 'notUtf8'],
     ['UTF-16 text', Buffer.from(`\uFEFF${EXPORT_FIXTURE}`, 'utf16le').toString(), 'notUtf8'],
+    ['UTF-16LE with no byte order mark', '{\0}\0', 'notUtf8'],
+    ['UTF-16BE with no byte order mark', '\0{\0}', 'notUtf8'],
+    [
+      'a download whose end is still zeros',
+      EXPORT_FIXTURE.slice(0, 90).padEnd(200, '\0'),
+      'truncated',
+    ],
     ['a newer format', '{"format": "underfoot-export", "formatVersion": 2}', 'newerFormat'],
   ])('rejects %s', async (_name, text, type) => {
     await expect(parseExportFile(text)).rejects.toMatchObject({ problem: { type } });

@@ -9,8 +9,10 @@ import {
   saveCheckIns,
   saveSessions,
 } from '../../storage/historyRepository';
+import type { Session } from '../../types/records';
 import {
   checkInArbitrary,
+  delayReads,
   limitWrites,
   openStorage,
   readHistory,
@@ -89,7 +91,44 @@ describe('monthly records', () => {
     expect(keyValue.values.has(`${MARCH_KEY}:overflow`)).toBe(false);
   });
 
-  it('rejects a save when neither key of the month can be read', async () => {
+  it('keeps an update that was saved while the overflow could not be read', async () => {
+    const { database, keyValue } = openStorage();
+    const updated = { ...FIRST_SESSION, postState: 'ventral' as const };
+    keyValue.values.set(`${MARCH_KEY}:overflow`, JSON.stringify([FIRST_SESSION]));
+    keyValue.rejectsRead = (key) => key === `${MARCH_KEY}:overflow`;
+
+    await saveSessions(database, [updated]);
+
+    keyValue.rejectsRead = () => false;
+    expect((await readMonth(database, '2027-03')).sessions).toEqual([updated]);
+  });
+
+  it('holds the last version of each record, whichever reads were rejected', () => {
+    const saveArbitrary = fc.record({
+      session: fc.constantFrom(FIRST_SESSION, SECOND_SESSION),
+      unreadableKeys: fc.subarray([MARCH_KEY, `${MARCH_KEY}:overflow`]),
+    });
+    return fc.assert(
+      fc.asyncProperty(fc.array(saveArbitrary), async (saves) => {
+        const { database, keyValue } = openStorage();
+        const expectedById = new Map<string, Session>();
+
+        for (const [index, { session, unreadableKeys }] of saves.entries()) {
+          const version = { ...session, breaths: index };
+          keyValue.rejectsRead = (key) => unreadableKeys.includes(key);
+          await saveSessions(database, [version]);
+          expectedById.set(version.id, version);
+        }
+
+        keyValue.rejectsRead = () => false;
+        const { sessions } = await readMonth(database, '2027-03');
+        expect(new Set(sessions)).toEqual(new Set(expectedById.values()));
+      }),
+      { seed: 20270310 },
+    );
+  });
+
+  it('rejects a save when no key of the month can be read', async () => {
     const { database, keyValue } = openStorage();
     keyValue.rejectsRead = (key) => key.startsWith(MARCH_KEY);
 
@@ -114,6 +153,19 @@ describe('per-day totals', () => {
 
     expect((await readDayTotals(database)).days).toMatchObject([{ sessionCount: 1 }]);
     expect(onCorruptValue).not.toHaveBeenCalled();
+  });
+
+  it('let a save through between the recounts of two months', async () => {
+    const { database, keyValue } = openStorage();
+    await saveSessions(database, [FEBRUARY_SESSION, FIRST_SESSION]);
+    delayReads(keyValue, 10);
+    const totals = readDayTotals(database);
+    await jest.advanceTimersByTimeAsync(15);
+
+    const save = saveCheckIns(database, [buildCheckIn(new Date(2027, 2, 1, 10))]);
+    await Promise.all([save, jest.advanceTimersByTimeAsync(1000)]);
+
+    expect((await totals).days.at(-1)).toMatchObject({ sessionCount: 1, checkInCount: 1 });
   });
 
   it('are not stored while the month cannot be read', async () => {

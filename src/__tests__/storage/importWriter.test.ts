@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { buildJournalEntry, buildPattern, buildSession } from '../../../dev/recordBuilders';
 import { seedRecords } from '../../../dev/seeding';
 import type { Database } from '../../storage/database';
+import { DRAFT_SLOT } from '../../storage/draftRepository';
 import { listEntryKeys, readEntries } from '../../storage/journalRepository';
 import { MILESTONES_SLOT, PATTERNS_SLOT } from '../../storage/slots';
 import type { JournalEntry } from '../../types/records';
@@ -26,6 +27,7 @@ const LOCAL_TIME = '2027-03-02T09:00:00.000Z';
 const LATER = '2027-03-03T09:00:00.000Z';
 const SESSION = buildSession(new Date(EARLIER));
 const ENTRY = buildJournalEntry(new Date(EARLIER), { text: 'local', updatedAt: LOCAL_TIME });
+const DRAFT = { id: ENTRY.id, isNew: false, type: 'reflection', text: 'draft', viaVoice: false };
 const EDIT_CASES = [
   [LATER, 'imported'],
   [LOCAL_TIME, 'local'],
@@ -143,6 +145,28 @@ describe('importRecords', () => {
     expect(await readAllEntries(storage.database)).toEqual([{ ...ENTRY, updatedAt: LATER }]);
   });
 
+  it.each([
+    ['saved', { drafts: [{ ...DRAFT, isNew: true }], journalEntries: [] }],
+    ['edited', { drafts: [DRAFT], journalEntries: [{ ...ENTRY, updatedAt: EARLIER }] }],
+  ])('leaves out the draft of an entry that was %s after the export', async (_name, fields) => {
+    const storage = openStorage();
+    await seedRecords(storage, { entries: [ENTRY] });
+
+    await importText(storage.database, buildExportText(fields));
+
+    expect(await storage.database.read(DRAFT_SLOT)).toBeNull();
+  });
+
+  it('adds the draft of an entry that is unchanged since the export', async () => {
+    const storage = openStorage();
+    await seedRecords(storage, { entries: [ENTRY] });
+
+    const text = buildExportText({ drafts: [DRAFT], journalEntries: [ENTRY] });
+    await importText(storage.database, text);
+
+    expect(await storage.database.read(DRAFT_SLOT)).toEqual([DRAFT]);
+  });
+
   it('keeps a local session when the file has its id in any month', async () => {
     const storage = openStorage();
     await seedRecords(storage, { sessions: [SESSION] });
@@ -181,7 +205,7 @@ describe('importRecords', () => {
     async (prefix) => {
       const storage = openStorage();
       await seedRecords(storage, { sessions: [SESSION], entries: [ENTRY] });
-      storage.keyValue.rejectsRead = (key) => key.startsWith(prefix) && !key.endsWith('overflow');
+      storage.keyValue.rejectsRead = (key) => key.startsWith(prefix) && !key.includes('overflow');
       const text = buildExportText({
         sessions: [{ ...SESSION, breaths: 1 }],
         journalEntries: [{ ...ENTRY, text: 'imported', updatedAt: EARLIER }],

@@ -63,3 +63,53 @@ describe('settings store', () => {
     expect(notices.getState().queue).toMatchObject([{ kind: 'error' }]);
   });
 });
+
+describe('after the stored settings are damaged', () => {
+  function arrangeDamagedStore() {
+    const arranged = arrangeStore();
+    arranged.keyValue.values.set('settings', '{"cut');
+    return arranged;
+  }
+
+  it('tells the user that the journal lock is on', async () => {
+    const { store, notices } = arrangeDamagedStore();
+
+    await store.getState().load();
+
+    expect(notices.getState().queue).toMatchObject([
+      { message: expect.stringMatching(/lock is on/) },
+    ]);
+  });
+
+  it('has the lock on at a second launch with no change in between', async () => {
+    const { store, database, notices } = arrangeDamagedStore();
+    await store.getState().load();
+    const relaunchedStore = createSettingsStore(database, notices);
+
+    await relaunchedStore.getState().load();
+
+    expect(relaunchedStore.getState().settings.journalLock).toBe(true);
+  });
+
+  it('lets the user turn the lock off for good', async () => {
+    const { store, database, notices } = arrangeDamagedStore();
+    await store.getState().load();
+    await store.getState().updateSettings({ journalLock: false });
+    const relaunchedStore = createSettingsStore(database, notices);
+
+    await relaunchedStore.getState().load();
+
+    expect(relaunchedStore.getState().settings.journalLock).toBe(false);
+  });
+
+  it('stores the loaded settings again with the next change', async () => {
+    const { store, keyValue, database } = arrangeStore();
+    await seedSettings({ keyValue }, { wakeStart: '06:00' });
+    await store.getState().load();
+    keyValue.values.set('settings', '{"cut');
+
+    await store.getState().updateSettings({ sound: true });
+
+    expect(await database.read(SETTINGS_SLOT)).toMatchObject({ wakeStart: '06:00', sound: true });
+  });
+});

@@ -11,14 +11,25 @@ import { Text } from '../../components/ui/Text';
 import { useAppStore } from '../../hooks/appContext';
 import { SPACING } from '../../theme/metrics';
 
+const FAILURE_MESSAGES = {
+  locked: 'Your journal needs unlocking first. Nothing was deleted.',
+  failed: 'Your data couldn’t all be deleted. Please try again.',
+};
+
+type DeletionStep = 'closed' | 'confirming' | 'deleting' | keyof typeof FAILURE_MESSAGES;
+
 export function DeleteSection() {
   const deleteAllData = useAppStore('data', (state) => state.deleteAllData);
   const isTransferRunning = useAppStore('data', (state) => 'progress' in state.transfer);
-  const [step, setStep] = useState<'closed' | 'confirming' | 'deleting' | 'failed'>('closed');
+  const [step, setStep] = useState<DeletionStep>('closed');
 
-  function confirmDeletion(): void {
+  async function confirmDeletion(): Promise<void> {
     setStep('deleting');
-    deleteAllData().catch(() => setStep('failed'));
+    try {
+      if (!(await deleteAllData())) setStep('locked');
+    } catch {
+      setStep('failed');
+    }
   }
 
   function closeSheet(): void {
@@ -44,8 +55,8 @@ export function DeleteSection() {
           copy.
         </Text>
         <Callout message="This doesn’t cancel a subscription or delete your account. To cancel, go to your phone’s app store." />
-        {step === 'failed' && (
-          <Callout isError message="Your data couldn’t all be deleted. Please try again." />
+        {(step === 'locked' || step === 'failed') && (
+          <Callout isError message={FAILURE_MESSAGES[step]} />
         )}
         <View style={styles.actions}>
           <Button

@@ -25,6 +25,10 @@ export const OUTCOME_MESSAGES = {
     message:
       'Choose the .json file that Underfoot exported. If it is in a cloud drive, download it first. Nothing was changed.',
   },
+  importLocked: {
+    title: 'Your journal is locked',
+    message: 'An import can change your journal, so it needs unlocking first. Nothing was changed.',
+  },
   importStopped: {
     title: 'Import stopped',
     message: 'What was added so far is safe. Import the same file again to add the rest.',
@@ -48,7 +52,7 @@ const PROBLEM_MESSAGES = {
   notUtf8: {
     title: 'That file isn’t readable text',
     message:
-      'It is another kind of file, or an export that was saved in another encoding. Use the original export, or save it as UTF-8.',
+      'It is another kind of file, or an export that was damaged or saved in another encoding. Use the original export, or save it as UTF-8.',
   },
   truncated: {
     title: 'That file is cut short or damaged',

@@ -43,8 +43,11 @@ interface DataState {
   confirmImport(options: { includesSettings: boolean }): Promise<void>;
   /** Stops a running transfer, or clears the outcome of a finished one. */
   dismissTransfer(): void;
-  /** Restarts the app at onboarding. Rejects when a step fails. */
-  deleteAllData(): Promise<void>;
+  /**
+   * Restarts the app at onboarding. Resolves false, with nothing deleted, when the journal lock is
+   * not passed, and rejects when a step fails.
+   */
+  deleteAllData(): Promise<boolean>;
   start(): Unsubscribe;
 }
 
@@ -123,7 +126,7 @@ export function createDataStore({
           try {
             const file = await files.pickTextFile(MAX_IMPORT_BYTES);
             if (file.status === 'cancelled' || options.signal.aborted) return IDLE;
-            if (file.status === 'tooLarge') throw new ExportFileError({ type: 'tooLarge' });
+            if (file.status !== 'picked') throw new ExportFileError({ type: file.status });
             reviewedData = await parseExportFile(file.text, options);
             return { status: 'reviewing', preview: createPreview(file.fileName, reviewedData) };
           } catch (error) {
@@ -138,6 +141,7 @@ export function createDataStore({
         reviewedData = null;
         await runTask('importing', async (options) => {
           try {
+            if (!(await journalLock.getState().requestUnlock())) return { status: 'importLocked' };
             const result = await importRecords(database, data, options);
             const newSettings = includesSettings ? data.settings : null;
             if (newSettings) {
@@ -157,6 +161,7 @@ export function createDataStore({
         set({ transfer: IDLE });
       },
       async deleteAllData() {
+        if (!(await journalLock.getState().requestUnlock())) return false;
         get().dismissTransfer();
         await files.deleteTemporaryFiles();
         // Signing out can change the tier, which schedules anchors again, so it comes first.
@@ -164,6 +169,7 @@ export function createDataStore({
         await anchors.getState().cancelAnchors();
         await database.destroy();
         restartApp();
+        return true;
       },
       start() {
         // A failure is retried by the next export or launch.
