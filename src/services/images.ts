@@ -1,19 +1,20 @@
 /** Shares a view as an image. */
-import { shareAsync } from 'expo-sharing';
-import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { captureRef } from 'react-native-view-shot';
 
+import { shareTemporaryFile } from './shareSheet';
 import type { ImageService } from '../types/services/images';
+
+const FILE_NAME = 'underfoot-wrapped.png';
 
 export function createImageService(): ImageService {
   return {
     async shareView(view) {
-      // A bare path on iOS and a file URI on Android. Both calls below need it unchanged.
-      const location = await captureRef(view, { format: 'png', result: 'tmpfile' });
-      try {
-        await shareAsync(location, { mimeType: 'image/png' });
-      } finally {
-        releaseCapture(location);
-      }
+      // A `tmpfile` result would lie outside the directory that launch and data deletion clear.
+      const base64 = await captureRef(view, { format: 'png', result: 'base64' });
+      await shareTemporaryFile(FILE_NAME, (file) => file.write(base64, { encoding: 'base64' }), {
+        mimeType: 'image/png',
+        UTI: 'public.png',
+      });
     },
   };
 }
