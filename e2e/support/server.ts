@@ -11,11 +11,9 @@ const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
 const DROP_DATABASE_SCRIPT = `
 from app.config import DatabaseSettings
-from dev.databases import connect_to_server
+from dev.databases import drop_database
 
-url = DatabaseSettings().database_url
-with connect_to_server(url) as connection:
-    connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {url.database} WITH (FORCE)")
+drop_database(DatabaseSettings().database_url)
 `;
 
 export interface TestServer {

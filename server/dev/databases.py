@@ -13,6 +13,13 @@ from sqlalchemy.exc import DBAPIError
 from app.database import CONNECTION_OPTIONS
 
 PYPROJECT_PATH = Path(__file__).parent.parent / "pyproject.toml"
+SETUP_INSTRUCTIONS = """\
+PostgreSQL must be running, with a role for you that may create databases. On Linux:
+  sudo service postgresql start
+  sudo -u postgres createuser "$USER"   # unless the role exists
+  sudo -u postgres psql -c "ALTER ROLE \\"$USER\\" CREATEDB"
+To use another server or role, set DATABASE_URL:
+  export DATABASE_URL=postgresql://user:password@localhost:5432/underfoot_dev"""
 
 
 @contextmanager
@@ -46,22 +53,34 @@ def migrate_database(database_url: URL) -> None:
     command.upgrade(create_alembic_config(database_url), "head")
 
 
+def terminate_connections(database_url: URL, query_pattern: str = "%") -> int:
+    """Terminate the database's clients whose latest query is LIKE `query_pattern`; count them."""
+    query = text(
+        "SELECT count(pg_terminate_backend(pid)) FROM pg_stat_activity"
+        " WHERE datname = :name AND backend_type = 'client backend' AND query LIKE :pattern"
+    )
+    with connect_to_server(database_url) as connection:
+        parameters = {"name": database_url.database, "pattern": query_pattern}
+        return int(connection.scalar(query, parameters))
+
+
+def drop_database(database_url: URL) -> None:
+    # WITH (FORCE) would need a superuser whenever an autovacuum worker is connected.
+    terminate_connections(database_url)
+    with connect_to_server(database_url) as connection:
+        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {database_url.database}")
+
+
 @contextmanager
 def create_temporary_database(server_url: URL, name_prefix: str) -> Iterator[URL]:
     """Yield the URL of a new, empty database on the server of `server_url`, then drop it."""
-    name = f"{name_prefix}_{secrets.token_hex(4)}"
-    database_url = server_url.set(database=name)
+    database_url = server_url.set(database=f"{name_prefix}_{secrets.token_hex(4)}")
     create_database_if_missing(database_url)
     try:
         yield database_url
     finally:
-        with connect_to_server(server_url) as connection:
-            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+        drop_database(database_url)
 
 
 def format_database_error(error: DBAPIError) -> str:
-    return (
-        f"Cannot use PostgreSQL: {error.orig}\n"
-        "Start PostgreSQL, or set DATABASE_URL to a server where you may create databases:\n"
-        "  export DATABASE_URL=postgresql://user:password@localhost:5432/underfoot_dev"
-    )
+    return f"Cannot use PostgreSQL: {str(error.orig).strip()}\n\n{SETUP_INSTRUCTIONS}"

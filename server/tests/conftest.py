@@ -8,10 +8,11 @@ from contextlib import ExitStack
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import NullPool, create_engine
+from sqlalchemy.exc import DBAPIError
 
 from app.config import Settings, SmtpSettings
 from app.main import create_app
-from dev.databases import create_temporary_database, migrate_database
+from dev.databases import create_temporary_database, format_database_error, migrate_database
 from dev.settings import DevSettings
 from tests.support.api import Api
 from tests.support.database import Database
@@ -21,7 +22,13 @@ from tests.support.live import serve_in_thread
 
 @pytest.fixture(scope="session")
 def server_url():
-    return DevSettings().database_url
+    """Stop the run with one message, instead of an error per test, if PostgreSQL is not set up."""
+    url = DevSettings().database_url
+    try:
+        with create_temporary_database(url, "underfoot_test"):
+            return url
+    except DBAPIError as error:
+        pytest.exit(f"{format_database_error(error)}\n", returncode=1)
 
 
 @pytest.fixture(scope="session")

@@ -4,7 +4,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from app.mail import SmtpMailer
-from dev.databases import connect_to_server, create_temporary_database
+from dev.databases import create_temporary_database, drop_database
 from dev.mailer import create_dev_mailer
 from dev.main import create_dev_app
 from tests.support.api import EMAIL, create_headers, get_error
@@ -24,8 +24,7 @@ def dev_client(settings, mailer):
 def missing_database_url(server_url):
     """The URL of a database that does not exist, and is dropped after the test creates it."""
     with create_temporary_database(server_url, "underfoot_test") as url:
-        with connect_to_server(url) as connection:
-            connection.exec_driver_sql(f"DROP DATABASE {url.database}")
+        drop_database(url)
         yield url.render_as_string(hide_password=False)
 
 
@@ -48,6 +47,14 @@ def test_explains_an_unreachable_database_without_a_traceback(tmp_path):
     exit_code, output = run_module("dev", {"DATABASE_URL": f"postgresql:///name?host={tmp_path}"})
 
     assert (exit_code, "set DATABASE_URL" in output, "Traceback" in output) == (1, True, False)
+
+
+def test_explains_how_to_create_a_missing_role(server_url):
+    url = server_url.set(username="underfoot_missing_role").render_as_string(hide_password=False)
+
+    _, output = run_module("dev", {"DATABASE_URL": url})
+
+    assert "createuser" in output
 
 
 def test_uses_smtp_when_it_is_configured(monkeypatch):

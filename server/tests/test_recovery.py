@@ -1,6 +1,7 @@
 from sqlalchemy import update
 
 from app.entitlements.models import EntitlementRecord
+from dev.databases import terminate_connections
 from tests.support.api import get_error
 from tests.support.concurrency import wait_until
 from tests.support.live import connect_live, receive_close_code, receive_entitlement
@@ -24,7 +25,7 @@ def test_outage_is_not_reported_as_a_revoked_token(api, database):
 
 def test_first_request_succeeds_after_connections_are_lost(api, database):
     token = api.sign_in()
-    assert database.terminate_connections() > 0
+    assert terminate_connections(database.url) > 0
 
     assert api.get_entitlement(token).status_code == 200
 
@@ -40,7 +41,7 @@ def test_instance_started_during_an_outage_recovers(start_api, database):
 def test_live_connection_receives_changes_after_connections_are_lost(api, live_port, database):
     with connect_live(live_port, api.sign_in()) as websocket:
         receive_entitlement(websocket)
-        database.terminate_connections()
+        terminate_connections(database.url)
 
         database.grant_entitlement()
 
@@ -55,7 +56,7 @@ def test_live_connection_catches_up_on_a_lost_notification(api, live_port, datab
         with database.engine.begin() as connection:
             connection.execute(update(EntitlementRecord).values(is_active=False))
 
-        assert wait_until(lambda: database.terminate_connections("LISTEN %") > 0)
+        assert wait_until(lambda: terminate_connections(database.url, "LISTEN %") > 0)
 
         assert receive_entitlement(websocket)["active"] is False
 

@@ -2,14 +2,14 @@
 
 from contextlib import contextmanager
 
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from app.auth.service import find_account_id
 from app.database import Base
 from app.entitlements.models import Plan
 from app.entitlements.service import grant_entitlement, revoke_entitlement
-from dev.databases import connect_to_server
+from dev.databases import connect_to_server, terminate_connections
 from tests.support.api import EMAIL
 
 
@@ -44,22 +44,13 @@ class Database:
             for table in Base.metadata.sorted_tables:
                 connection.execute(table.delete())
 
-    def terminate_connections(self, query_pattern="%"):
-        """Terminate connections to the test database only, and return how many there were."""
-        query = text(
-            "SELECT count(pg_terminate_backend(pid)) FROM pg_stat_activity"
-            " WHERE datname = :name AND backend_type = 'client backend' AND query LIKE :pattern"
-        )
-        with connect_to_server(self.url) as connection:
-            return connection.scalar(query, {"name": self.url.database, "pattern": query_pattern})
-
     @contextmanager
     def simulate_outage(self):
         statement = f"ALTER DATABASE {self.url.database} ALLOW_CONNECTIONS"
         with connect_to_server(self.url) as connection:
             connection.exec_driver_sql(f"{statement} false")
             try:
-                self.terminate_connections()
+                terminate_connections(self.url)
                 yield
             finally:
                 connection.exec_driver_sql(f"{statement} true")
