@@ -10,7 +10,7 @@ import { createApiClient, readBearerConfig } from '../src/services/account/apiCl
 import type { Entitlement } from '../src/types/records';
 import type { AccountServices, TokenStore } from '../src/types/services/account';
 
-const DEV_SERVER_PORT = 8000;
+const DEV_SERVER_PORT = process.env.EXPO_PUBLIC_SERVER_PORT || '8000';
 
 /** Fake auth, fake billing and an in-memory token and entitlement, for Jest and scenarios. */
 export function createFakeAccountServices() {

@@ -37,6 +37,8 @@ function startExpo(): ChildProcess {
   const expoArguments = ['start', 'dev', '--dev-client', ...process.argv.slice(2)];
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     cwd: ROOT_DIRECTORY,
+    // Expo hands only variables with this prefix to the app.
+    env: { ...process.env, EXPO_PUBLIC_SERVER_PORT: process.env.PORT },
     stdio: 'inherit',
   });
 }
