@@ -23,3 +23,10 @@ export function parseEmail(text: string): string | null {
 export function extractCodeDigits(text: string): string {
   return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
+
+/** The code after its field changed to `text`. A whole code pasted after `previousCode` replaces it. */
+export function applyCodeEdit(previousCode: string, text: string): string {
+  const appendedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
+  const appendedDigits = extractCodeDigits(appendedText);
+  return appendedDigits.length === CODE_LENGTH ? appendedDigits : extractCodeDigits(text);
+}

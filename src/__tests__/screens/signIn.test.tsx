@@ -83,6 +83,16 @@ describe('the code step', () => {
     expectSignedIn();
   });
 
+  it.each(['48', WRONG_CODE])('signs in with a code pasted after "%s"', async (previousDigits) => {
+    const services = await openSignIn();
+    await submitEmail();
+    await typeText('Code', previousDigits);
+
+    await typeText('Code', previousDigits + getLoggedCode(services));
+
+    expectSignedIn();
+  });
+
   it('explains a wrong code', async () => {
     await openSignIn();
     await submitEmail();

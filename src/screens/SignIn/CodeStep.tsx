@@ -10,7 +10,7 @@ import { TextField } from '../../components/ui/TextField';
 import { useAppStore, useServices } from '../../hooks/appContext';
 import { useRequest } from '../../hooks/useRequest';
 import { getAccountErrorMessage } from '../../rules/accountMessages';
-import { CODE_LENGTH, extractCodeDigits } from '../../rules/signInInput';
+import { applyCodeEdit, CODE_LENGTH } from '../../rules/signInInput';
 import { SPACING } from '../../theme/metrics';
 import { TEXT_VARIANTS } from '../../theme/typography';
 import { hasErrorCode } from '../../types/accountError';
@@ -35,7 +35,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   }
 
   function changeCode(text: string): void {
-    const digits = extractCodeDigits(text);
+    const digits = applyCodeEdit(code, text);
     // A stray key after a wrong code must not spend another of its attempts.
     if (digits === code) return;
     setCode(digits);

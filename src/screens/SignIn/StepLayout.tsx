@@ -43,6 +43,6 @@ export function StepLayout({ title, message, footer, children }: StepLayoutProps
 }
 
 const styles = StyleSheet.create({
-  rings: { position: 'absolute', top: -120, right: -80, opacity: 0.6 },
+  rings: { position: 'absolute', top: -140, right: -80, opacity: 0.6 },
   introduction: { gap: SPACING.xs },
 });
