@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { BUILTIN_EXERCISES } from '../../data/exercises';
+import { useLayout } from '../../hooks/useLayout';
 import { FREE_ANCHORS_PER_DAY } from '../../rules/access';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
@@ -18,17 +19,37 @@ const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
     title: `${PREMIUM_EXERCISE_COUNT} more practices`,
     detail: 'Sleep, body scan, taps and more',
   },
-  { icon: 'options-outline', title: 'Your own rhythms', detail: 'Build and save breath patterns' },
+  {
+    icon: 'options-outline',
+    title: 'Your own breath patterns',
+    detail: 'Build and save any rhythm',
+  },
   { icon: 'sparkles-outline', title: 'Monthly wrapped', detail: 'A look back at each month' },
   {
     icon: 'notifications-outline',
-    title: 'More anchors',
-    detail: `Up to ${MAX_ANCHORS_PER_DAY} a day, instead of ${FREE_ANCHORS_PER_DAY}`,
+    title: `Up to ${MAX_ANCHORS_PER_DAY} anchors a day`,
+    detail: `The free plan has ${FREE_ANCHORS_PER_DAY}`,
   },
 ];
 
 export function BenefitList() {
   const palette = usePalette();
+  const { isShort } = useLayout();
+
+  if (isShort) {
+    return (
+      <View style={styles.compactList}>
+        {BENEFITS.map(({ icon, title }) => (
+          <View key={title} style={styles.benefit}>
+            <Icon name={icon} size={20} color="primary" />
+            <Text variant="captionStrong" style={styles.text}>
+              {title}
+            </Text>
+          </View>
+        ))}
+      </View>
+    );
+  }
   return (
     <View style={styles.list}>
       {BENEFITS.map(({ icon, title, detail }) => (
@@ -50,6 +71,7 @@ export function BenefitList() {
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.md },
+  compactList: { gap: SPACING.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   badge: {
     width: BADGE_SIZE,

@@ -8,7 +8,8 @@ import { useLayout } from '../../hooks/useLayout';
 
 /** From the title to the legal links, at the default text size. */
 const OFFER_HEIGHT = 630;
-const MIN_VISIBLE_HEIGHT = 120;
+const MIN_VISIBLE_HEIGHT = 72;
+const MIN_RING_COUNT = 8;
 
 export function OfferBackdrop() {
   const { height } = useWindowDimensions();
@@ -23,7 +24,7 @@ export function OfferBackdrop() {
       <EvergreenBackdrop />
       <ContourRings
         size={size}
-        ringCount={Math.round(size / 22)}
+        ringCount={Math.max(MIN_RING_COUNT, Math.round(size / 22))}
         seed={3}
         style={[styles.rings, { top: visibleHeight - size, right: -size / 4 }]}
       />

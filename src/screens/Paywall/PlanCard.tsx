@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { useLayout } from '../../hooks/useLayout';
 import { PERIOD_TITLES } from '../../rules/plans';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
@@ -18,6 +19,7 @@ interface PlanCardProps {
 
 export function PlanCard({ plan, savingPercent, isSelected, onSelect }: PlanCardProps) {
   const palette = usePalette();
+  const { isShort } = useLayout();
   const title = PERIOD_TITLES[plan.period];
   const saving = savingPercent > 0 ? `save ${savingPercent}%` : null;
 
@@ -31,6 +33,7 @@ export function PlanCard({ plan, savingPercent, isSelected, onSelect }: PlanCard
       onPress={onSelect}
       style={[
         styles.card,
+        isShort && styles.shortCard,
         {
           backgroundColor: palette.surface,
           borderColor: isSelected ? palette.primary : palette.divider,
@@ -66,11 +69,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 2,
   },
+  shortCard: { paddingVertical: SPACING.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.xs,
   },
   terms: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

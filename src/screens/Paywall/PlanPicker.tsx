@@ -61,7 +61,7 @@ export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps)
 
 const styles = StyleSheet.create({
   status: { gap: SPACING.xs, justifyContent: 'center' },
-  loading: { flexGrow: 1, alignItems: 'center', gap: SPACING.sm },
+  loading: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   plans: { gap: SPACING.md },
   row: { flexDirection: 'row' },
   column: { flex: 1 },

@@ -17,6 +17,8 @@ import { useLayout } from '../../hooks/useLayout';
 import { describeRenewal } from '../../rules/plans';
 import { SPACING } from '../../theme/metrics';
 
+const TITLE = 'Underfoot Premium';
+
 interface PremiumOfferProps {
   destinationTitle: string | null;
 }
@@ -29,12 +31,16 @@ export function PremiumOffer({ destinationTitle }: PremiumOfferProps) {
   const loadedPlans = Array.isArray(plans) ? plans : [];
   const selectedPlan = loadedPlans.find(({ id }) => id === chosenPlanId) ?? loadedPlans[0];
   const hasNoPlans = Array.isArray(plans) && plans.length === 0;
-  // A fixed footer would leave too little room, and could offer Subscribe without the price.
-  const isCramped = isShort || hasLargeText;
 
+  // The terms stay beside Subscribe, so that it is never on screen without the price.
   const actions = (
     <View style={styles.actions}>
       {outcome && <Callout {...outcome} />}
+      {selectedPlan && (
+        <Text variant="small" color="onSurfaceVariant" align="center">
+          {describeRenewal(selectedPlan)}
+        </Text>
+      )}
       {plans === 'failed' && <Button label="Try again" onPress={reloadPlans} />}
       {(selectedPlan || plans === 'loading') && (
         <Button
@@ -59,38 +65,37 @@ export function PremiumOffer({ destinationTitle }: PremiumOfferProps) {
 
   return (
     <Screen
-      header={<ScreenHeader dismissal="close" />}
-      footer={!isCramped && actions}
-      contentStyle={styles.content}
+      header={<ScreenHeader dismissal="close" title={isShort ? TITLE : undefined} />}
+      footer={!hasLargeText && actions}
+      contentStyle={isShort ? styles.shortContent : styles.content}
       backdrop={<OfferBackdrop />}
     >
       <View style={styles.introduction}>
-        <Text role="heading" variant={isShort ? 'heading' : 'title'}>
-          Underfoot Premium
-        </Text>
+        {!isShort && (
+          <Text role="heading" variant="title">
+            {TITLE}
+          </Text>
+        )}
         <Text variant={isShort ? 'caption' : 'body'} color="onSurfaceVariant">
           {destinationTitle ? `Unlock ${destinationTitle} and more.` : 'More ways to settle.'} SOS
           and the core tools stay free, always.
         </Text>
       </View>
       <BenefitList />
-      <View style={(selectedPlan || plans === 'loading') && styles.plans}>
+      <View style={plans === 'loading' && (isShort ? styles.shortLoading : styles.loading)}>
         <PlanPicker plans={plans} selectedPlanId={selectedPlan?.id} onSelect={setChosenPlanId} />
-        {selectedPlan && (
-          <Text variant="small" color="onSurfaceVariant" align="center">
-            {describeRenewal(selectedPlan)}
-          </Text>
-        )}
       </View>
-      {isCramped && actions}
+      {hasLargeText && actions}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'flex-end', gap: SPACING.xl, paddingBottom: SPACING.sm },
+  content: { justifyContent: 'flex-end', gap: SPACING.xl, paddingBottom: SPACING.xs },
+  shortContent: { justifyContent: 'space-around', gap: SPACING.md, paddingBottom: 0 },
   introduction: { gap: SPACING.xs },
   // The height of the plans with their terms, so that nothing moves once they load.
-  plans: { minHeight: 160, justifyContent: 'flex-end', gap: SPACING.md },
+  loading: { minHeight: 150 },
+  shortLoading: { minHeight: 134 },
   actions: { gap: SPACING.sm },
 });
