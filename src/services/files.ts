@@ -1,14 +1,10 @@
 /** Shares and picks files without leaving a copy of either on the phone. */
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { deleteTemporaryFiles, shareTemporaryFile } from './shareSheet';
 import type { FileService, PickResult } from '../types/services/files';
-
-const SHARE_DIRECTORY_NAME = 'exports';
-/** Android resolves `shareAsync` before the receiving app has always opened the file. */
-const ANDROID_DELETION_DELAY_MS = 60_000;
 
 async function readText(file: File, fileName: string): Promise<PickResult> {
   try {
@@ -21,36 +17,14 @@ async function readText(file: File, fileName: string): Promise<PickResult> {
 }
 
 export function createFileService(): FileService {
-  let deletionTimer: ReturnType<typeof setTimeout> | undefined;
-
-  async function deleteTemporaryFiles(): Promise<void> {
-    clearTimeout(deletionTimer);
-    const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
-    if (directory.exists) directory.delete();
-  }
-
-  /** A failure is left to the next export or launch, which delete the directory again. */
-  function tryDeleteTemporaryFiles(): Promise<void> {
-    return deleteTemporaryFiles().catch(() => undefined);
-  }
-
   return {
     deleteTemporaryFiles,
-    async shareJsonFile(fileName, text) {
-      await deleteTemporaryFiles();
-      const file = new File(Paths.cache, SHARE_DIRECTORY_NAME, fileName);
-      try {
-        file.create({ intermediates: true });
-        // One write, since an appending write crashes on iOS when the disk is full.
-        file.write(text);
-        await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
-      } catch (error) {
-        await tryDeleteTemporaryFiles();
-        throw error;
-      }
-      if (Platform.OS === 'ios') return tryDeleteTemporaryFiles();
-      deletionTimer = setTimeout(tryDeleteTemporaryFiles, ANDROID_DELETION_DELAY_MS);
-    },
+    shareJsonFile: (fileName, text) =>
+      // One write, since an appending write crashes on iOS when the disk is full.
+      shareTemporaryFile(fileName, (file) => file.write(text), {
+        mimeType: 'application/json',
+        UTI: 'public.json',
+      }),
     async pickTextFile(maxByteCount) {
       // Providers mislabel JSON, so no type is filtered out.
       const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });

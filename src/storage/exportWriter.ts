@@ -28,18 +28,20 @@ interface ExportFile {
   isComplete: boolean;
 }
 
-/** Returns the pieces of a list with one record a line, which keeps a long history readable. */
-function formatList(lines: string[]): string[] {
-  if (lines.length === 0) return ['[]'];
-  const pieces = ['[\n'];
-  for (const line of lines) pieces.push(line, ',\n');
-  pieces[pieces.length - 1] = '\n]';
-  return pieces;
-}
-
 /** Escapes U+FFFD, so that the parser finds it only where a file's encoding was changed. */
 function formatValue(value: unknown): string {
   return JSON.stringify(value).replaceAll('\uFFFD', '\\ufffd');
+}
+
+/** One record a line keeps a long history readable without doubling its size. */
+function formatRecords(records: unknown[]): string {
+  return records.map(formatValue).join(',\n');
+}
+
+/** Returns the pieces of a JSON array. Each chunk is a result of `formatRecords`. */
+function formatList(chunks: string[]): string[] {
+  const pieces = chunks.filter(Boolean).flatMap((chunk) => [',\n', chunk]);
+  return pieces.length === 0 ? ['[]'] : ['[\n', ...pieces.slice(1), '\n]'];
 }
 
 async function readCorruptValues(
@@ -76,13 +78,13 @@ export async function createExportFile(
     });
   }
 
-  const sessionLines: string[] = [];
-  const checkInLines: string[] = [];
+  const sessionChunks: string[] = [];
+  const checkInChunks: string[] = [];
   for (const month of months) {
     const { sessions, checkIns, isComplete } = await readMonth(database, month);
     if (!isComplete) unreadable.push(`history:${month}`);
-    sessionLines.push(...sessions.map(formatValue));
-    checkInLines.push(...checkIns.map(formatValue));
+    sessionChunks.push(formatRecords(sessions));
+    checkInChunks.push(formatRecords(checkIns));
     await advance(STEPS_PER_MONTH);
   }
 
@@ -91,13 +93,13 @@ export async function createExportFile(
     unreadable.push(CHECKPOINT_SLOT.key);
     return null;
   });
-  if (checkpoint) sessionLines.push(formatValue(checkpoint));
+  if (checkpoint) sessionChunks.push(formatRecords([checkpoint]));
 
-  const entryLines: string[] = [];
+  const entryChunks: string[] = [];
   for (const key of entryKeys) {
     const { entries, isComplete } = await readEntries(database, [key]);
     if (!isComplete) unreadable.push(key);
-    entryLines.push(...entries.map(formatValue));
+    entryChunks.push(formatRecords(entries));
     await advance();
   }
 
@@ -106,13 +108,13 @@ export async function createExportFile(
     formatVersion: formatValue(EXPORT_FORMAT_VERSION),
     exportedAt: formatValue(exportedAt.toISOString()),
     settings: formatValue(await readSlot(SETTINGS_SLOT)),
-    patterns: formatList(((await readSlot(PATTERNS_SLOT)) ?? []).map(formatValue)),
+    patterns: formatList([formatRecords((await readSlot(PATTERNS_SLOT)) ?? [])]),
     milestones: formatValue((await readSlot(MILESTONES_SLOT)) ?? {}),
-    drafts: formatList(((await readSlot(DRAFT_SLOT)) ?? []).map(formatValue)),
+    drafts: formatList([formatRecords((await readSlot(DRAFT_SLOT)) ?? [])]),
     anchors: formatValue(await readSlot(ANCHORS_SLOT)),
-    sessions: formatList(sessionLines),
-    checkIns: formatList(checkInLines),
-    journalEntries: formatList(entryLines),
+    sessions: formatList(sessionChunks),
+    checkIns: formatList(checkInChunks),
+    journalEntries: formatList(entryChunks),
     // Read last, since each read above moves an invalid value to a `corrupt:` key.
     corruptValues: formatValue(await readCorruptValues(database, unreadable)),
     unreadable: formatValue(unreadable),

@@ -12,6 +12,6 @@ export interface FileService {
    * `notUtf8` on iOS, and U+FFFD in the text on Android.
    */
   pickTextFile(maxByteCount: number): Promise<PickResult>;
-  /** Deletes the copies that `shareJsonFile` left behind, as when the app was killed. */
+  /** Deletes the files that sharing left behind, as when the app was killed. */
   deleteTemporaryFiles(): Promise<void>;
 }
