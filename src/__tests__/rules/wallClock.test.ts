@@ -1,4 +1,5 @@
 import { createWallClock } from '../../rules/wallClock';
+import { stubDateTimeFormat } from '../support/intl';
 
 function toInstant(timeZone: string, wallTime: string): string | null {
   const instantMs = createWallClock(timeZone).toInstant(Date.parse(`${wallTime}Z`));
@@ -34,8 +35,42 @@ it('reads the hour after midnight as 00', () => {
   expect(wallTimeMs).toBe(Date.parse('2027-03-11T00:05Z'));
 });
 
+it.each([
+  ['Pacific/Kiritimati', '2027-03-13T20:00Z', '2027-03-14T10:00Z'],
+  ['Pacific/Pago_Pago', '2027-03-14T02:00Z', '2027-03-13T15:00Z'],
+])('crosses the end of the week in %s', (timeZone, instant, expectedWallTime) => {
+  const wallTimeMs = createWallClock(timeZone).toWallTime(Date.parse(instant));
+
+  expect(wallTimeMs).toBe(Date.parse(expectedWallTime));
+});
+
 it('uses the runtime’s zone when the phone names none', () => {
   const instantMs = Date.parse('2027-03-10T15:05Z');
 
   expect(createWallClock(null).toWallTime(instantMs)).toBe(instantMs);
+});
+
+describe('with the output of another runtime', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['Thu 24:05', '2027-03-11T00:05Z'],
+    ['Thu 0:05', '2027-03-11T00:05Z'],
+    ['Thu 12:05\u202fAM', '2027-03-11T00:05Z'],
+    ['Wed 12:05 PM', '2027-03-10T12:05Z'],
+    ['Wed at 3.05 pm', '2027-03-10T15:05Z'],
+    ['\u200e15:05 Wed', '2027-03-10T15:05Z'],
+  ])('reads "%s" as %s', (output, expectedWallTime) => {
+    stubDateTimeFormat(output);
+
+    const wallTimeMs = createWallClock(null).toWallTime(Date.parse('2027-03-10T15:05Z'));
+
+    expect(wallTimeMs).toBe(Date.parse(expectedWallTime));
+  });
+
+  it('throws on output that has no weekday and time', () => {
+    stubDateTimeFormat('2027');
+
+    expect(() => createWallClock(null).toWallTime(0)).toThrow('got "2027"');
+  });
 });

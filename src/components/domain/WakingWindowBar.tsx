@@ -1,7 +1,7 @@
 /** A decorative picture of the day, midnight to midnight, with the waking hours raised. */
 import { StyleSheet, View } from 'react-native';
 
-import { useClockTimeFormatter } from './TimePill';
+import { useClockTimeFormatter } from '../../hooks/useClockTimeFormatter';
 import { getWindowMinutes, MINUTES_PER_DAY, parseClockTime } from '../../rules/wakingWindow';
 import { sampleGradient } from '../../theme/colorMath';
 import { RADIUS, SPACING } from '../../theme/metrics';

@@ -1,9 +1,10 @@
 /** Edits both ends of the waking window, which are saved together. */
 import { useState } from 'react';
 
-import { TimePill, useClockTimeFormatter } from './TimePill';
+import { TimePill } from './TimePill';
 import { WakingWindowBar } from './WakingWindowBar';
 import { useAppStore, useServices } from '../../hooks/appContext';
+import { useClockTimeFormatter } from '../../hooks/useClockTimeFormatter';
 import { getWindowMinutes } from '../../rules/wakingWindow';
 import type { WakingWindow } from '../../types/anchors';
 import { Button } from '../ui/Button';
@@ -36,7 +37,7 @@ function TimeField(props: TimeFieldProps) {
           aria-label={`${props.label} ${formatClockTime(props.value)}`}
           onPress={openPicker}
         >
-          <TimePill clockTime={props.value} />
+          <TimePill text={formatClockTime(props.value)} />
         </Touchable>
       )}
     />

@@ -2,9 +2,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TimePill, useClockTimeFormatter } from './TimePill';
+import { TimePill } from './TimePill';
 import { WakingWindowEditor } from './WakingWindowEditor';
 import { useAppStore } from '../../hooks/appContext';
+import { useClockTimeFormatter } from '../../hooks/useClockTimeFormatter';
 import { useSetting } from '../../hooks/useSetting';
 import { SPACING } from '../../theme/metrics';
 import type { WakingWindow } from '../../types/anchors';
@@ -42,11 +43,11 @@ export function WakingWindowRow({ icon }: WakingWindowRowProps) {
           <Text>I’m awake</Text>
         </View>
         <View style={styles.times}>
-          <TimePill clockTime={wakeStart} />
+          <TimePill text={formatClockTime(wakeStart)} />
           <Text variant="caption" color="onSurfaceVariant">
             to
           </Text>
-          <TimePill clockTime={wakeEnd} />
+          <TimePill text={formatClockTime(wakeEnd)} />
         </View>
       </Touchable>
       <Sheet isVisible={isEditing} title="Waking hours" onClose={() => setIsEditing(false)}>
