@@ -87,6 +87,12 @@ test('wrapped', async ({ page }) => {
   await captureScreen(page, 'wrapped-error');
 });
 
+test('wrapped on a narrow phone of medium height', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await openJourney(page, ['six-week-history', 'premium']);
+  await captureCards(page, 'wrapped-medium');
+});
+
 test('wrapped of a sparse month', async ({ page }) => {
   await openJourney(page, ['sparse-month', 'premium']);
   await captureCards(page, 'wrapped-sparse');

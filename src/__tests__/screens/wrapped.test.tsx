@@ -1,10 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import type { FakeServices } from '../../../dev/fakeServices';
 import { buildJournalEntry } from '../../../dev/recordBuilders';
 import { seedEntitlement, seedRecords } from '../../../dev/seeding';
-import { MAX_CONTENT_WIDTH } from '../../theme/metrics';
 import {
   advanceClock,
   createOnboardedServices,
@@ -15,8 +14,6 @@ import {
 } from '../support/app';
 import { buildRatedSessions } from '../support/progress';
 
-/** The test window is wider than this. */
-const PAGE_WIDTH = MAX_CONTENT_WIDTH;
 const JOURNAL_TEXT = 'Something I told nobody.';
 const FEBRUARY_MORNING = new Date(2027, 1, 10, 9);
 const FEBRUARY = {
@@ -32,9 +29,13 @@ async function openWrapped(services: FakeServices, records = FEBRUARY): Promise<
   return services;
 }
 
+function getPageWidth(): number {
+  return Dimensions.get('window').width;
+}
+
 function swipeToCard(index: number): void {
   fireEvent.scroll(screen.getByTestId('wrapped-pager'), {
-    nativeEvent: { contentOffset: { x: index * PAGE_WIDTH } },
+    nativeEvent: { contentOffset: { x: index * getPageWidth() } },
   });
 }
 
@@ -106,6 +107,18 @@ describe('cards', () => {
     expect(screen.getByRole('img', { name: chartLabel })).toBeOnTheScreen();
   });
 
+  it('names no practice as the most used when two have the same count', async () => {
+    const sessions = FEBRUARY.sessions.map((session) => ({
+      ...session,
+      exerciseId: `pattern-${session.id}`,
+    }));
+    await openWrapped(await createPremiumServices(), { ...FEBRUARY, sessions });
+
+    swipeToCard(1);
+
+    expect(screen.getByText('was one of those you turned to most.')).toBeOnTheScreen();
+  });
+
   it('scrolls one page on Next card', async () => {
     await openWrapped(await createPremiumServices());
     swipeToCard(1);
@@ -113,7 +126,7 @@ describe('cards', () => {
     await pressButton('Next card');
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
-      x: 2 * PAGE_WIDTH,
+      x: 2 * getPageWidth(),
       animated: true,
     });
   });

@@ -1,5 +1,6 @@
 /** Records a body state and an optional intensity. */
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { IntensityField } from './IntensityField';
 import { StateCards } from './StateCards';
@@ -9,8 +10,10 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
 import { useServices, useStores } from '../../hooks/appContext';
+import { useIsTall } from '../../hooks/useIsTall';
 import { useLayout } from '../../hooks/useLayout';
 import { toLocalDate } from '../../rules/dates';
+import { SPACING } from '../../theme/metrics';
 import type { RootScreenProps } from '../../types/navigation';
 
 const QUESTION = 'What’s closest to how you feel?';
@@ -19,6 +22,7 @@ export function CheckInScreen({ navigation, route }: RootScreenProps<'CheckIn'>)
   const { createId } = useServices();
   const { history } = useStores();
   const { isShort } = useLayout();
+  const isTall = useIsTall();
   const [state, setState] = useState(route.params?.state ?? null);
   const [intensity, setIntensity] = useState<number | null>(null);
   const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
@@ -44,6 +48,7 @@ export function CheckInScreen({ navigation, route }: RootScreenProps<'CheckIn'>)
   return (
     <Screen
       header={<ScreenHeader title="Check in" dismissal="close" />}
+      contentStyle={isShort && styles.shortContent}
       footer={
         <>
           {saveStatus === 'failed' && (
@@ -58,7 +63,7 @@ export function CheckInScreen({ navigation, route }: RootScreenProps<'CheckIn'>)
         </>
       }
     >
-      <Text role="heading" variant={isShort ? 'heading' : 'title'}>
+      <Text role="heading" variant={isTall ? 'title' : 'heading'}>
         {QUESTION}
       </Text>
       <StateCards label={QUESTION} value={state} onChange={setState} />
@@ -66,3 +71,7 @@ export function CheckInScreen({ navigation, route }: RootScreenProps<'CheckIn'>)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  shortContent: { gap: SPACING.xs, paddingTop: 0, paddingBottom: SPACING.sm },
+});

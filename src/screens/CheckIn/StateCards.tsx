@@ -6,6 +6,7 @@ import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { BODY_STATE_TEXT } from '../../data/bodyStates';
+import { useIsTall } from '../../hooks/useIsTall';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
@@ -20,9 +21,10 @@ interface StateCardsProps {
 export function StateCards({ label, value, onChange }: StateCardsProps) {
   const palette = usePalette();
   const { isShort, hasLargeText } = useLayout();
+  const glyphSize = useIsTall() ? 60 : 44;
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.grid}>
+    <View role="radiogroup" aria-label={label} style={[styles.grid, isShort && styles.shortGrid]}>
       {BODY_STATES.map((state) => {
         const text = BODY_STATE_TEXT[state];
         const isSelected = state === value;
@@ -41,7 +43,7 @@ export function StateCards({ label, value, onChange }: StateCardsProps) {
             ]}
           >
             <View style={styles.glyphs}>
-              <StateGlyph state={state} size={isShort ? 32 : 60} isSelected={isSelected} />
+              <StateGlyph state={state} size={isShort ? 32 : glyphSize} isSelected={isSelected} />
               {isSelected && <Icon name="checkmark-circle" color={state} />}
             </View>
             <Text variant={isShort ? 'bodyStrong' : 'heading'}>{text.label}</Text>
@@ -64,6 +66,7 @@ export function StateCards({ label, value, onChange }: StateCardsProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  shortGrid: { gap: SPACING.sm },
   card: { flexGrow: 1, flexBasis: '40%', gap: SPACING.xs, padding: SPACING.lg, borderWidth: 2 },
   shortCard: { gap: 0, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   wideCard: { flexBasis: '100%' },

@@ -85,14 +85,14 @@ export function HeatmapCard({ days }: HeatmapCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.lg },
+  card: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.lg },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.md,
   },
   legend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   swatch: { width: SPACING.md, height: SPACING.md, borderRadius: SPACING.xs },

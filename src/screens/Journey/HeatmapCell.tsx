@@ -49,8 +49,9 @@ export function HeatmapCell({ day, isToday, onPress }: HeatmapCellProps) {
     <Touchable
       aria-label={`${formatLongDate(date)}${isToday ? ', today' : ''}: ${describeActivity(day)}`}
       onPress={onPress}
-      style={[styles.cell, isToday && { borderColor: palette.onSurface }]}
+      style={styles.cell}
     >
+      {isToday && <View style={[styles.todayRing, { borderColor: palette.onSurface }]} />}
       <View style={[styles.tile, { backgroundColor: palette.heatmap[level] }]}>
         <Text variant="smallStrong" color={color} maxFontSizeMultiplier={1.5}>
           {date.getDate()}
@@ -72,12 +73,11 @@ export function HeatmapCell({ day, isToday, onPress }: HeatmapCellProps) {
 }
 
 const styles = StyleSheet.create({
-  cell: {
-    flex: 1,
-    minHeight: MIN_TARGET_SIZE + 2,
-    padding: BORDER_WIDTH,
+  // The space between tiles is padding, so that every point of the grid presses a day.
+  cell: { flex: 1, minHeight: MIN_TARGET_SIZE + 2, padding: 2 * BORDER_WIDTH },
+  todayRing: {
+    ...StyleSheet.absoluteFill,
     borderWidth: BORDER_WIDTH,
-    borderColor: 'transparent',
     borderRadius: RADIUS.small + 2 * BORDER_WIDTH,
   },
   tile: {

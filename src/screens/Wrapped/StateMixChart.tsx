@@ -11,12 +11,15 @@ import { pluralize } from '../../rules/formatting';
 import { SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 
+/** Holds the count and its label at the largest text size. */
+const LARGE_TEXT_RING_SIZE = 200;
+
 export function StateMixChart({ wrapped, height }: ChartProps) {
   const palette = usePalette();
   const { isShort, hasLargeText } = useLayout();
   const totalCount = wrapped.totals.checkInCount;
   const isCompact = isShort && !hasLargeText;
-  const size = height * 0.72;
+  const size = hasLargeText ? LARGE_TEXT_RING_SIZE : height * 0.72;
   const segments = wrapped.stateMix.map(({ state, checkInCount }) => ({
     fraction: checkInCount / Math.max(1, totalCount),
     color: palette[state],
@@ -33,7 +36,7 @@ export function StateMixChart({ wrapped, height }: ChartProps) {
       <View style={[styles.legend, isCompact && styles.compactLegend]}>
         {wrapped.stateMix.map(({ state, checkInCount }) => (
           <View key={state} style={[styles.entry, (isShort || hasLargeText) && styles.wideEntry]}>
-            <StateGlyph state={state} size={isShort ? 24 : 32} isSelected />
+            <StateGlyph state={state} size={isShort ? 24 : 28} isSelected />
             <Text variant="caption" style={styles.label}>
               {BODY_STATE_TEXT[state].label}
             </Text>
@@ -46,13 +49,13 @@ export function StateMixChart({ wrapped, height }: ChartProps) {
 }
 
 const styles = StyleSheet.create({
-  chart: { alignItems: 'center', gap: SPACING.xxl },
+  chart: { alignItems: 'center', gap: SPACING.lg },
   compactChart: { flexDirection: 'row', gap: SPACING.lg },
   legend: {
     width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.xxxl,
+    columnGap: SPACING.lg,
     rowGap: SPACING.sm,
   },
   compactLegend: { flexShrink: 1 },

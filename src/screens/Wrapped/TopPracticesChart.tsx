@@ -6,6 +6,7 @@ import { ContourRings } from '../../components/domain/ContourRings';
 import { RecordedExerciseIcon } from '../../components/domain/RecordedExerciseIcon';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
+import { useIsTall } from '../../hooks/useIsTall';
 import { useLayout } from '../../hooks/useLayout';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
@@ -14,11 +15,12 @@ export function TopPracticesChart({ wrapped, height }: ChartProps) {
   const palette = usePalette();
   const { isShort, hasLargeText } = useLayout();
   const isCompact = isShort || hasLargeText;
+  const hasEmblem = useIsTall() && !hasLargeText;
   const maxCount = Math.max(...wrapped.topPractices.map(({ sessionCount }) => sessionCount));
 
   return (
     <View style={{ gap: isCompact ? SPACING.sm : SPACING.lg }}>
-      {!isCompact && (
+      {hasEmblem && (
         <ContourRings
           size={height / 2}
           ringCount={12}

@@ -7,6 +7,7 @@ import { ContourRings } from '../../components/domain/ContourRings';
 import { EvergreenBackdrop } from '../../components/domain/EvergreenBackdrop';
 import { Text } from '../../components/ui/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsTall } from '../../hooks/useIsTall';
 import { useLayout } from '../../hooks/useLayout';
 import { parseMonth, type Wrapped } from '../../rules/wrapped';
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -15,8 +16,8 @@ import type { TextVariant } from '../../theme/typography';
 
 const BORDER_WIDTH = 1;
 /** Fractions of the window's height, which leave room for the card's text and the controls. */
-const CHART_HEIGHT_RATIO = 0.33;
-const SHORT_CHART_HEIGHT_RATIO = 0.27;
+const CHART_HEIGHT_RATIO = 0.27;
+const TALL_CHART_HEIGHT_RATIO = 0.33;
 const MAX_SHORT_HEADLINE_LENGTH = 8;
 
 interface WrappedCardProps {
@@ -26,21 +27,24 @@ interface WrappedCardProps {
   imageRef?: Ref<View>;
 }
 
+/** Only a count gets `numeral`, in which a word can be wider than the card and break. */
 function getHeadlineVariant(headline: string, isCompact: boolean): TextVariant {
-  if (headline.length <= MAX_SHORT_HEADLINE_LENGTH) return isCompact ? 'title' : 'numeral';
-  return isCompact ? 'heading' : 'title';
+  if (headline.length > MAX_SHORT_HEADLINE_LENGTH) return isCompact ? 'heading' : 'title';
+  if (isCompact) return 'title';
+  return /^\d/.test(headline) ? 'numeral' : 'display';
 }
 
 export function WrappedCard({ wrapped, content, imageRef }: WrappedCardProps) {
   const palette = usePalette();
   const { formatMonthName } = useFormatters();
   const { contentWidth, isShort, hasLargeText } = useLayout();
+  const isTall = useIsTall();
   const { height: windowHeight } = useWindowDimensions();
   const { topic, headline, caption, Chart, chartLabel } = content;
   const isCompact = isShort || hasLargeText;
-  const padding = isShort ? SPACING.lg : SPACING.xxl;
+  const padding = isTall ? SPACING.xxl : SPACING.lg;
   const chartWidth = contentWidth - 2 * (padding + BORDER_WIDTH);
-  const chartHeight = windowHeight * (isShort ? SHORT_CHART_HEIGHT_RATIO : CHART_HEIGHT_RATIO);
+  const chartHeight = windowHeight * (isTall ? TALL_CHART_HEIGHT_RATIO : CHART_HEIGHT_RATIO);
   const monthStart = parseMonth(wrapped.month);
 
   return (

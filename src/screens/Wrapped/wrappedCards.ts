@@ -61,12 +61,15 @@ function describeStateMix({ stateMix }: Wrapped): CardContent {
 }
 
 function describeTopPractices({ topPractices }: Wrapped): CardContent {
-  const [first] = topPractices;
+  const [first, second] = topPractices;
   if (!first) throw new Error('topPractices must not be empty');
   return {
     topic: 'Your practices',
     headline: first.title,
-    caption: 'was the one you turned to most.',
+    caption:
+      first.sessionCount === second?.sessionCount
+        ? 'was one of those you turned to most.'
+        : 'was the one you turned to most.',
     Chart: TopPracticesChart,
     chartLabel: topPractices
       .map(({ title, sessionCount }) => `${title}: ${formatCount(sessionCount, 'session')}`)
