@@ -16,10 +16,14 @@ async function scaleText(page: Page, fontScale: number): Promise<void> {
     Math.min(fontScale, getMaxFontScale(fontSize)),
   );
   await page.evaluate((scales) => {
-    const selector = ':is([dir="auto"], input, textarea):not([data-scaled], [role="tab"] *)';
+    const selector =
+      ':is([dir="auto"], [dir="auto"] span, input, textarea):not([data-scaled], [role="tab"] *)';
     for (const element of document.querySelectorAll<HTMLElement>(selector)) {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
       if (fontFamily.includes('ionicons')) continue;
+      // A nested span with no size of its own has inherited the scaled one.
+      const scaledParent = element.parentElement?.closest('[data-scaled]');
+      if (scaledParent && getComputedStyle(scaledParent).fontSize === fontSize) continue;
       const scale = scales[parseInt(fontSize)] ?? 1;
       element.dataset.scaled = 'true';
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;

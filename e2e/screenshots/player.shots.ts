@@ -35,6 +35,21 @@ test('a short session that cannot be saved, at night with Reduce Motion', async 
   await captureScreen(page, 'player-summary-save-failed');
 });
 
+test('a notice over the player', async ({ page }) => {
+  await openApp(page, { scenarios: ['failing-audio'] });
+  await page.getByTestId('sos-button').click();
+  await page.getByRole('switch', { name: 'Sound' }).click();
+  await page.getByText(/^Sound isn’t available/).waitFor();
+  await captureScreen(page, 'player-notice');
+});
+
+test('the crash fallback', async ({ page }) => {
+  await openApp(page, { scenarios: ['crashing-settings'] });
+  await pressButton(page, 'Settings');
+  await page.getByText('Something went wrong on our side').waitFor();
+  await captureScreen(page, 'player-crash-fallback');
+});
+
 test('ready and running breath', async ({ page }) => {
   await openExercise(page, /^Box breathing/);
   await captureScreen(page, 'player-ready');
@@ -93,7 +108,7 @@ test('5-4-3-2-1', async ({ page }) => {
   await openExercise(page, /^5–4–3–2–1/);
   await pressButton(page, 'Begin');
   await captureScreen(page, 'player-steps-senses');
-  await pressButton(page, 'Next');
+  await pressButton(page, /^Next/);
   await page.getByRole('textbox').nth(0).fill('My sleeve');
   await page.getByRole('textbox').nth(1).fill('The cold table');
   await captureScreen(page, 'player-steps-senses-typing');

@@ -1,5 +1,6 @@
 /** Every way of opening the player. */
 import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 
 import { useStores } from './appContext';
 import { EXERCISES } from '../data/exercises';
@@ -28,6 +29,8 @@ export function useSessionLauncher(): SessionLauncher {
   const { session, patterns, entitlement } = useStores();
 
   function showPlayer(): void {
+    // A link, an anchor or a preview can open the player while a text field has focus.
+    Keyboard.dismiss();
     navigation.navigate('Player', undefined, { pop: true });
   }
 

@@ -78,6 +78,15 @@ describe.each(PLAYERS)('$exercise.title', ({ exercise, label, breaths }) => {
   });
 });
 
+it('lets the screen sleep only while paused', async () => {
+  const { keepAwake } = await renderExercise(EXERCISES.box);
+
+  await pressButton('Pause');
+  await pressButton('Resume');
+
+  expect(keepAwake.calls).toEqual(['activate', 'release', 'activate']);
+});
+
 function getRingStyle() {
   return screen.getAllByTestId('ring-group')[0]!.props.jestAnimatedStyle.value;
 }

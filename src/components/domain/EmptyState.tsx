@@ -17,11 +17,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
-  const { isShort } = useLayout();
+  const { isShort, hasLargeText } = useLayout();
+  const isCompact = isShort || hasLargeText;
   return (
     <View style={styles.state}>
-      <ContourRings size={isShort ? 148 : 200} ringCount={14} innerRadius={30} seed={2}>
-        <Icon name={icon} size={isShort ? 22 : 28} color="primary" />
+      <ContourRings size={isCompact ? 148 : 200} ringCount={14} innerRadius={30} seed={2}>
+        <Icon name={icon} size={isCompact ? 22 : 28} color="primary" />
       </ContourRings>
       <Text role="heading" variant="heading" align="center">
         {title}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStore, useServices } from '../../hooks/appContext';
+import { useLayout } from '../../hooks/useLayout';
 import type { Notice } from '../../stores/noticeStore';
 import { MAX_CONTENT_WIDTH, MIN_TARGET_SIZE, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
@@ -15,6 +16,7 @@ import { Text } from '../ui/Text';
 const VISIBLE_DURATION_MS = 6000;
 /** Clears the header, which holds SOS and End. */
 const TOP_OFFSET = MIN_TARGET_SIZE + SPACING.xl;
+const LARGE_TEXT_TOP_OFFSET = TOP_OFFSET + SPACING.xxl;
 
 const KIND_ICONS: Record<Notice['kind'], IconName> = {
   info: 'information-circle-outline',
@@ -25,6 +27,7 @@ const KIND_ICONS: Record<Notice['kind'], IconName> = {
 export function NoticeBanner() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const topOffset = useLayout().hasLargeText ? LARGE_TEXT_TOP_OFFSET : TOP_OFFSET;
   const { accessibility } = useServices();
   const isSessionOpen = useAppStore('session', ({ status }) => status !== 'closed');
   const dismissNotice = useAppStore('notices', (state) => state.dismissNotice);
@@ -41,7 +44,7 @@ export function NoticeBanner() {
 
   if (!notice) return null;
   return (
-    <View style={[styles.layer, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.layer, { top: insets.top + topOffset }]}>
       <FadeIn key={notice.message} style={styles.column}>
         <Card
           accessibilityHint="Dismisses this message"

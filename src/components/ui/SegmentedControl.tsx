@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLayout } from '../../hooks/useLayout';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
+  const { hasLargeText } = useLayout();
   const selectedFill = palette.isDark ? palette.action : palette.surface;
   const selectedText = palette.isDark ? 'onAction' : 'onSurface';
 
@@ -44,7 +46,7 @@ export function SegmentedControl<Value extends string | number>({
             ]}
           >
             <Text
-              variant="captionStrong"
+              variant={hasLargeText ? 'smallStrong' : 'captionStrong'}
               color={isSelected ? selectedText : 'onSurfaceVariant'}
               align="center"
             >

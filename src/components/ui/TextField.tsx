@@ -1,8 +1,10 @@
 /** A single-line field with its label above and its error below. */
-import { type Ref, useState } from 'react';
+import { type Ref, useEffect, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { getSelectionColorProps } from './selectionColors';
 import { Text } from './Text';
+import { useServices } from '../../hooks/appContext';
 import { getMaxFontScale } from '../../theme/fontScale';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
@@ -29,8 +31,14 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const palette = usePalette();
+  const { accessibility } = useServices();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorder = isFocused ? palette.primary : palette.divider;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error) accessibility.announce(error);
+  }, [accessibility, error]);
 
   return (
     <View style={styles.field}>
@@ -50,7 +58,7 @@ export function TextField({
         aria-label={label}
         maxFontSizeMultiplier={getMaxFontScale(TEXT_VARIANTS.body.fontSize)}
         placeholderTextColor={palette.onSurfaceVariant}
-        selectionColor={palette.primary}
+        {...getSelectionColorProps(palette)}
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
         onFocus={(event) => {
           setIsFocused(true);
@@ -72,7 +80,7 @@ export function TextField({
         {...props}
       />
       {error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error" style={styles.error}>
+        <Text role="alert" variant="caption" color="error" style={styles.error}>
           {error}
         </Text>
       )}

@@ -8,6 +8,7 @@ import { EvergreenBackdrop } from '../../components/domain/EvergreenBackdrop';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/metrics';
 
 type PlayerFrameProps = Pick<
@@ -19,6 +20,7 @@ function PlayerHeader() {
   const navigation = useNavigation();
   const { exercise, origin } = useOpenSession((session) => session.request);
   const { end, pause } = useSessionActions();
+  const { hasLargeText } = useLayout();
 
   function openSupport(): void {
     pause();
@@ -27,7 +29,12 @@ function PlayerHeader() {
 
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="bodyStrong" maxFontSizeMultiplier={1.4} style={styles.title}>
+      <Text
+        role="heading"
+        variant={hasLargeText ? 'smallStrong' : 'bodyStrong'}
+        numberOfLines={2}
+        style={styles.title}
+      >
         {exercise.title}
       </Text>
       {origin === 'sos' && (

@@ -27,7 +27,9 @@ export function ReadyView() {
   const { begin } = useSessionActions();
   const { isShort, hasLargeText } = useLayout();
   const stageSize = useStageSize(RESERVED_HEIGHT);
-  const ringsSize = (isShort || hasLargeText) && exercise.caution ? SMALL_RINGS_SIZE : stageSize;
+  // The caution must be in view before Begin, so the rings give up their space to it.
+  const showsRings = !(hasLargeText && exercise.caution);
+  const ringsSize = isShort && exercise.caution ? SMALL_RINGS_SIZE : stageSize;
   const hasDurationChoice = exercise.steps.length === 0 && !exercise.cycleCount;
 
   const toggles = (
@@ -56,16 +58,18 @@ export function ReadyView() {
       footer={footer}
       contentStyle={styles.content}
     >
-      <ContourRings
-        size={ringsSize}
-        ringCount={Math.round(ringsSize / 16)}
-        innerRadius={INNER_RADIUS}
-        style={styles.rings}
-      >
-        <View style={styles.icon}>
-          <ExerciseIcon exercise={exercise} size={(ringsSize * INNER_RADIUS) / CONTOUR_RADIUS} />
-        </View>
-      </ContourRings>
+      {showsRings && (
+        <ContourRings
+          size={ringsSize}
+          ringCount={Math.round(ringsSize / 16)}
+          innerRadius={INNER_RADIUS}
+          style={styles.rings}
+        >
+          <View style={styles.icon}>
+            <ExerciseIcon exercise={exercise} size={(ringsSize * INNER_RADIUS) / CONTOUR_RADIUS} />
+          </View>
+        </ContourRings>
+      )}
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
           {exercise.title}

@@ -1,5 +1,5 @@
 /** The current phase and its prompt. While paused, the duration choice takes the prompt's place. */
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DurationPicker } from './controls';
 import {
@@ -12,10 +12,11 @@ import { useHapticsNotice } from './useHapticsNotice';
 import { Text } from '../../components/ui/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { getSegmentText } from '../../rules/session/wording';
+import { getMaxFontScale } from '../../theme/fontScale';
 import { SPACING } from '../../theme/metrics';
+import { TEXT_VARIANTS } from '../../theme/typography';
 
-/** Fits the duration choice, so that the guide does not move on pause. */
-const DETAIL_HEIGHT = 52;
+const DURATION_PICKER_HEIGHT = 52;
 
 interface SegmentCaptionProps {
   /** For guides that have no countdown of their own. */
@@ -23,6 +24,13 @@ interface SegmentCaptionProps {
   /** Replaces the segment's prompt. */
   hint?: string;
   isHintUrgent?: boolean;
+}
+
+/** Fits the duration choice or two lines of prompt, so that the guide never moves under a finger. */
+function getDetailHeight(fontScale: number): number {
+  const { fontSize, lineHeight } = TEXT_VARIANTS.body;
+  const promptHeight = 2 * lineHeight * Math.min(fontScale, getMaxFontScale(fontSize));
+  return Math.max(DURATION_PICKER_HEIGHT, promptHeight);
 }
 
 function Countdown({ variant }: { variant: 'title' | 'display' }) {
@@ -39,6 +47,7 @@ export function SegmentCaption({
   isHintUrgent = false,
 }: SegmentCaptionProps) {
   const { isShort } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const isPaused = useIsPaused();
   const segment = useCurrentSegment();
   const { exercise } = useOpenSession((session) => session.request);
@@ -68,7 +77,7 @@ export function SegmentCaption({
         </Text>
         {showsCountdown && !isPaused && segment.kind === 'phase' && <Countdown variant={variant} />}
       </View>
-      <View style={styles.detail}>
+      <View style={[styles.detail, { minHeight: getDetailHeight(fontScale) }]}>
         {renderDetail()}
         {hapticsNotice && !isPaused && (
           <Text variant="small" color="primary" align="center">
@@ -84,5 +93,5 @@ const styles = StyleSheet.create({
   caption: { gap: SPACING.xs },
   labelRow: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.md },
   countdown: { minWidth: 30, fontVariant: ['tabular-nums'] },
-  detail: { minHeight: DETAIL_HEIGHT, gap: SPACING.sm },
+  detail: { gap: SPACING.sm },
 });

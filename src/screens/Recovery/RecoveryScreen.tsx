@@ -5,10 +5,12 @@ import { EmptyState } from '../../components/domain/EmptyState';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { useSessionLauncher } from '../../hooks/useSessionLauncher';
+import { useSosLink } from '../../hooks/useSosLink';
 
 export function RecoveryScreen({ onRetry }: { onRetry(): void }) {
   const navigation = useNavigation();
   const { startSos } = useSessionLauncher();
+  useSosLink(true);
   return (
     <Screen
       footer={

@@ -15,10 +15,6 @@ interface GuidedState {
   current: OpenSession | null;
 }
 
-function isUnderWay(status: SessionStatus): boolean {
-  return status === 'running' || status === 'paused';
-}
-
 export function startGuidance(
   store: Pick<StoreApi<GuidedState>, 'subscribe'>,
   { services, settings, device }: StoreDependencies,
@@ -54,20 +50,18 @@ export function startGuidance(
   }
 
   const unsubscribe = store.subscribe(({ status, current }, previous) => {
-    if (current && status === 'running') {
-      playDueCue(current);
-      announceSegment(current);
-    }
+    if (current && status === 'running') playDueCue(current);
+    // Next and Back change the step of a paused session too.
+    if (current && (status === 'running' || status === 'paused')) announceSegment(current);
     if (status === previous.status) return;
 
-    if (previous.status === 'running' && current?.request.exercise.steps.length)
+    if (status !== 'running' && previous.current?.request.exercise.steps.length)
       services.narration.stop();
     if (current && status === 'finished' && canVibrate()) {
       if (Date.now() - current.lastActiveAtMs <= MAX_CUE_DELAY_MS) services.haptics.playEnding();
     }
-    if (isUnderWay(status) === isUnderWay(previous.status)) return;
-    if (isUnderWay(status)) services.keepAwake.activate();
-    else services.keepAwake.release();
+    if (status === 'running') services.keepAwake.activate();
+    else if (previous.status === 'running') services.keepAwake.release();
   });
 
   return () => {

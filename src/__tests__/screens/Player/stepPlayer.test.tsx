@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../../dev/fakeServices';
 import { openDatabase } from '../../../../dev/seeding';
@@ -51,6 +51,23 @@ it('repeats the previous step with its whole timer', async () => {
 
   expectStep('Earth');
   expect(screen.getByText('Next · 0:40')).toBeOnTheScreen();
+});
+
+it('keeps the timer out of the Next button for a screen reader', async () => {
+  const { accessibility } = await renderExercise(EXERCISES.elements);
+
+  act(() => accessibility.setPreferences({ isScreenReaderOn: true }));
+
+  expect(screen.getByRole('button', { name: /^Next/ })).toHaveAccessibleName('Next');
+});
+
+it('announces a step that is reached while paused', async () => {
+  const { accessibility } = await renderExercise(EXERCISES.elements);
+  await pressButton('Pause');
+
+  await pressButton(/^Next/);
+
+  expect(accessibility.announcements.at(-1)).toMatch(/^Air\. /);
 });
 
 describe('while a field has focus', () => {
@@ -126,6 +143,14 @@ describe('typed items', () => {
     expect(await readJournalTexts(services)).toEqual([
       'Things I can see: a blue mug, the window\nThings I can touch: my sleeve',
     ]);
+  });
+
+  it('are cleared by Go again', async () => {
+    await typeItemsAndEnd();
+
+    await pressButton('Go again');
+
+    expect(screen.getByLabelText(FIRST_FIELD)).toHaveDisplayValue('');
   });
 
   it('stay on the summary when saving fails', async () => {

@@ -9,7 +9,7 @@ import { renderExercise } from '../../support/player';
 
 /** `fireGestureHandler` always ends the gesture, so these tests call its callbacks singly. */
 function getHandlers() {
-  return (getByGestureTestId('trace') as PanGesture).handlers as {
+  return (getByGestureTestId('trace') as PanGesture).handlers as unknown as {
     onUpdate(point: { x: number; y: number }): void;
     onFinalize(): void;
   };

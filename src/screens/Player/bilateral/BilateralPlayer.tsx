@@ -26,8 +26,9 @@ function SetProgress() {
 
 export function BilateralPlayer() {
   const { position } = useAnimatedPosition();
-  const { isShort } = useLayout();
-  const padHeight = Math.min(300, useStageSize(isShort ? 330 : 470)) * (isShort ? 0.62 : 1);
+  const { isShort, hasLargeText } = useLayout();
+  const padHeight =
+    Math.min(300, useStageSize(isShort ? 330 : 470)) * (isShort || hasLargeText ? 0.62 : 1);
 
   return (
     <PlayerFrame

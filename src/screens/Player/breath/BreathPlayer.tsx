@@ -13,8 +13,9 @@ import { BreathRings } from './BreathRings';
 export function BreathPlayer() {
   const isSos = useOpenSession(({ request }) => request.origin === 'sos');
   const { switchToGrounding } = useSessionLauncher();
-  const { isShort } = useLayout();
-  const stageSize = useStageSize((isShort ? 290 : 350) + (isSos ? MIN_TARGET_SIZE : 0));
+  const { isShort, hasLargeText } = useLayout();
+  const groundingLinkHeight = MIN_TARGET_SIZE * (hasLargeText ? 2.5 : 1);
+  const stageSize = useStageSize((isShort ? 290 : 350) + (isSos ? groundingLinkHeight : 0));
 
   return (
     <PlayerFrame

@@ -1,5 +1,5 @@
 /** The guided step player: one step at a time, with its picture, prompt and timer. */
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '../../../components/ui/FadeIn';
@@ -26,11 +26,15 @@ export function StepPlayer({ namedItems, onItemsChange }: StepPlayerProps) {
   const stepIndex = segment.kind === 'step' ? segment.stepIndex : 0;
   const step = getStep(exercise, stepIndex);
   const { position } = useAnimatedPosition();
-  const { isShort } = useLayout();
-  const stageSize = useStageSize(isShort ? 350 : 410);
+  const { isShort, hasLargeText } = useLayout();
+  const stageSize = useStageSize((isShort ? 364 : 410) + (hasLargeText ? 70 : 0));
 
   const scrollRef = useRef<ScrollView>(null);
   const focusedFieldY = useRef<number | null>(null);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stepIndex]);
 
   /** Also runs when the keyboard shrinks the scroll view. */
   function revealFocusedField(): void {
@@ -43,7 +47,7 @@ export function StepPlayer({ namedItems, onItemsChange }: StepPlayerProps) {
     <PlayerFrame
       footer={<StepControls stepIndex={stepIndex} />}
       contentStyle={styles.content}
-      scrollProps={{ ref: scrollRef, onLayout: revealFocusedField, keyboardDismissMode: 'on-drag' }}
+      scrollProps={{ ref: scrollRef, onLayout: revealFocusedField }}
     >
       <StepProgress stepIndex={stepIndex} stepCount={exercise.steps.length} position={position} />
       <View style={step.itemCount ? styles.countRow : styles.art}>
@@ -54,7 +58,7 @@ export function StepPlayer({ namedItems, onItemsChange }: StepPlayerProps) {
         )}
         <StepArt
           step={step}
-          size={step.itemCount ? (isShort ? 92 : 148) : stageSize}
+          size={step.itemCount ? (isShort || hasLargeText ? 92 : 148) : stageSize}
           position={position}
         />
       </View>

@@ -1,7 +1,7 @@
 /** After a session: its numbers, "How do you feel now?" and the ways on. */
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { useStageSize } from '../useStageSize';
 import { FeelingCard } from './FeelingCard';
@@ -55,16 +55,27 @@ export function SummaryView({ namedItems }: { namedItems: NamedItems }) {
   const session = useOpenSession((current) => current);
   const hasSaveFailed = useAppStore('session', (state) => state.hasSaveFailed);
   const { retrySave } = useSessionActions();
+  const scrollRef = useRef<ScrollView>(null);
 
   const { calmSeconds, breaths, completed } = createSessionRecord(session, []);
   const { exercise } = session.request;
   const title = completed ? 'You stayed with it.' : 'A moment is a start.';
-  const ringsSize = isShort || hasLargeText ? SMALL_RINGS_SIZE : stageSize;
+  const hasNamedItems = Object.keys(namedItems).length > 0;
+  const ringsSize = isShort || hasLargeText || hasNamedItems ? SMALL_RINGS_SIZE : stageSize;
 
   useEffect(() => accessibility.announce(title), [accessibility, title]);
 
+  /** The reply to a picked state is at the end, which a small screen does not show. */
+  function revealReply(): void {
+    if (session.postState) scrollRef.current?.scrollToEnd();
+  }
+
   return (
-    <Screen footer={<SummaryActions />} contentStyle={isShort && styles.shortContent}>
+    <Screen
+      footer={<SummaryActions />}
+      contentStyle={isShort && styles.shortContent}
+      scrollProps={{ ref: scrollRef, onContentSizeChange: revealReply }}
+    >
       <View style={styles.hero}>
         <ContourRings
           size={ringsSize}
@@ -89,8 +100,8 @@ export function SummaryView({ namedItems }: { namedItems: NamedItems }) {
         calmSeconds={calmSeconds}
         breaths={exercise.steps.length > 0 ? null : breaths}
       />
-      <FeelingCard />
       <SaveItemsCard exercise={exercise} namedItems={namedItems} />
+      <FeelingCard />
       {!completed && (
         <Text variant="caption" color="onSurfaceVariant" align="center">
           Journey counts sessions of {MIN_COMPLETED_SECONDS} seconds or more.
