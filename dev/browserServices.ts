@@ -35,19 +35,18 @@ export async function createBrowserServices(): Promise<Services> {
   window.fakeServices = fakes;
   applyFontScale(Number(query.get('fontScale') ?? 1));
 
+  const services = { ...fakes, images: createBrowserImages(), locale };
   if (scenarioNames) {
     await applyScenarios(fakes, scenarioNames);
-    return { ...fakes, locale };
+    return services;
   }
   return {
-    ...fakes,
+    ...services,
     ...createDevServerAccountServices(),
     appState,
     audio: createBrowserAudio(),
     files: createBrowserFiles(),
-    images: createBrowserImages(),
     keyValue,
     links,
-    locale,
   };
 }

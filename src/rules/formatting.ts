@@ -4,6 +4,8 @@ import type { DeviceLocale } from '../types/services/system';
 export interface Formatters {
   /** "2:10 pm" or "14:10", by the phone's 12 or 24 hour setting. */
   formatTime(date: Date): string;
+  /** The same for an `HH:mm` setting, which belongs to no time zone. */
+  formatClockTime(clockTime: string): string;
   /** "Monday, 11 January" */
   formatLongDate(date: Date): string;
   /** "11 Jan 2027" */
@@ -16,7 +18,10 @@ export interface Formatters {
 }
 
 /** Constructing an `Intl` formatter costs milliseconds on Hermes, so each is made on first use. */
-export function createFormatters({ languageTag, uses24HourClock }: DeviceLocale): Formatters {
+export function createFormatters({
+  languageTag,
+  uses24HourClock,
+}: Pick<DeviceLocale, 'languageTag' | 'uses24HourClock'>): Formatters {
   let numberFormat: Intl.NumberFormat | undefined;
 
   function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: Date) => string {
@@ -24,12 +29,23 @@ export function createFormatters({ languageTag, uses24HourClock }: DeviceLocale)
     return (date) => (dateFormat ??= new Intl.DateTimeFormat(languageTag, options)).format(date);
   }
 
-  const hourOptions: Intl.DateTimeFormatOptions = uses24HourClock
-    ? { hour: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric', hourCycle: uses24HourClock === null ? undefined : 'h12' };
+  function createTimeFormatter(options: Intl.DateTimeFormatOptions = {}): (date: Date) => string {
+    const formatDate = createDateFormatter({
+      ...options,
+      hour: uses24HourClock ? '2-digit' : 'numeric',
+      minute: '2-digit',
+      ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
+    });
+    // Hermes on Android prints the hour after midnight as 24.
+    return (date) => formatDate(date).replace(/^24/, '00');
+  }
+
+  // `Date` and `Intl` can disagree about the local offset on Hermes, but not about UTC.
+  const formatUtcTime = createTimeFormatter({ timeZone: 'UTC' });
 
   return {
-    formatTime: createDateFormatter({ ...hourOptions, minute: '2-digit' }),
+    formatTime: createTimeFormatter(),
+    formatClockTime: (clockTime) => formatUtcTime(new Date(`2001-01-01T${clockTime}:00Z`)),
     formatLongDate: createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' }),
     formatShortDate: createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' }),
     formatMonthName: createDateFormatter({ month: 'long' }),

@@ -6,7 +6,7 @@ import { renderExercise } from '../support/player';
 
 async function increaseRate(stepCount: number): Promise<void> {
   for (let step = 0; step < stepCount; step += 1) {
-    fireEvent(screen.getByRole('slider', { name: 'Speed' }), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable', { name: 'Speed' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
     await advanceClock(0);

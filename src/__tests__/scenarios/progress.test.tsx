@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildSession } from '../../../dev/recordBuilders';
 import { seedRecords } from '../../../dev/seeding';
@@ -11,6 +11,7 @@ import {
   pressElement,
   renderApp,
   setAppStatus,
+  toggleSwitch,
 } from '../support/app';
 import { getTimeDaysAgo } from '../support/progress';
 
@@ -84,7 +85,7 @@ describe('a missed day', () => {
     await renderAfterMissedDay();
 
     await pressButton('Settings');
-    fireEvent(screen.getByLabelText('Hide score and streaks'), 'valueChange', true);
+    await toggleSwitch('Hide score and streaks');
     await pressButton('Back');
 
     expect(screen.getByTestId('total-sessions')).toHaveTextContent('3');

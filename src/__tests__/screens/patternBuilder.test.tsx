@@ -73,7 +73,7 @@ describe('a new pattern', () => {
   it('stops a timing at its minimum', async () => {
     await adjustValue('Inhale', -8);
 
-    expect(screen.getByRole('slider', { name: 'Inhale' })).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable', { name: 'Inhale' })).toHaveAccessibilityValue({
       text: '1 s',
     });
   });

@@ -24,7 +24,7 @@ export async function renderPractices(services: FakeServices): Promise<void> {
 /** Adjusts a slider or stepper as a screen reader does. A negative `stepCount` decrements. */
 export async function adjustValue(label: string, stepCount: number): Promise<void> {
   const nativeEvent = { actionName: stepCount > 0 ? 'increment' : 'decrement' };
-  const control = screen.getByRole('slider', { name: label });
+  const control = screen.getByRole('adjustable', { name: label });
   for (let stepIndex = 0; stepIndex < Math.abs(stepCount); stepIndex += 1) {
     fireEvent(control, 'accessibilityAction', { nativeEvent });
   }

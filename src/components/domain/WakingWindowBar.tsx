@@ -1,7 +1,7 @@
 /** A decorative picture of the day, midnight to midnight, with the waking hours raised. */
 import { StyleSheet, View } from 'react-native';
 
-import { useClockTimeFormatter } from '../../hooks/useClockTimeFormatter';
+import { useFormatters } from '../../hooks/useFormatters';
 import { getWindowMinutes, MINUTES_PER_DAY, parseClockTime } from '../../rules/wakingWindow';
 import { sampleGradient } from '../../theme/colorMath';
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -26,7 +26,7 @@ interface WakingWindowBarProps {
 
 export function WakingWindowBar({ window }: WakingWindowBarProps) {
   const palette = usePalette();
-  const formatClockTime = useClockTimeFormatter();
+  const { formatClockTime } = useFormatters();
   const startMinute = parseClockTime(window.wakeStart);
   const windowMinutes = getWindowMinutes(window);
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { TimePill } from './TimePill';
 import { WakingWindowBar } from './WakingWindowBar';
 import { useAppStore, useServices } from '../../hooks/appContext';
-import { useClockTimeFormatter } from '../../hooks/useClockTimeFormatter';
+import { useFormatters } from '../../hooks/useFormatters';
 import { getWindowMinutes } from '../../rules/wakingWindow';
 import type { WakingWindow } from '../../types/anchors';
 import { Button } from '../ui/Button';
@@ -27,7 +27,7 @@ interface WakingWindowEditorProps {
 function TimeField(props: TimeFieldProps) {
   const { TimePicker } = useServices();
   const uses24HourClock = useAppStore('device', ({ locale }) => locale.uses24HourClock);
-  const formatClockTime = useClockTimeFormatter();
+  const { formatClockTime } = useFormatters();
   return (
     <TimePicker
       {...props}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TimePill } from './TimePill';
 import { WakingWindowEditor } from './WakingWindowEditor';
 import { useAppStore } from '../../hooks/appContext';
-import { useClockTimeFormatter } from '../../hooks/useClockTimeFormatter';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useSetting } from '../../hooks/useSetting';
 import { SPACING } from '../../theme/metrics';
 import type { WakingWindow } from '../../types/anchors';
@@ -22,7 +22,7 @@ export function WakingWindowRow({ icon }: WakingWindowRowProps) {
   const [wakeStart] = useSetting('wakeStart');
   const [wakeEnd] = useSetting('wakeEnd');
   const updateSettings = useAppStore('settings', (state) => state.updateSettings);
-  const formatClockTime = useClockTimeFormatter();
+  const { formatClockTime } = useFormatters();
   const [isEditing, setIsEditing] = useState(false);
 
   function saveWindow(window: WakingWindow): void {

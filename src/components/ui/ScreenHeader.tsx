@@ -27,7 +27,13 @@ export function ScreenHeader({ title, dismissal = 'back', onDismiss, action }: S
         />
       </View>
       {title && (
-        <Text role="heading" variant="bodyStrong" align="center" style={styles.title}>
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

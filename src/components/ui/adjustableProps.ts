@@ -16,7 +16,8 @@ export function getAdjustableProps(
 ): ViewProps {
   return {
     accessible: true,
-    role: 'slider',
+    // iOS gives `role="slider"` no adjustable trait, so VoiceOver could not change the value.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     // Native accessibility values are integers, so they count steps.
     'aria-valuemin': 0,

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 're
 import { useStore } from 'zustand';
 
 import { ENTRY_TYPES } from './entryTypes';
+import { getSelectionColorProps } from '../../components/ui/selectionColors';
 import { Text } from '../../components/ui/Text';
 import { type DictationStore, selectIsRecognizing } from '../../stores/journal/dictationStore';
 import type { EntryEditorStore } from '../../stores/journal/entryEditorStore';
@@ -55,7 +56,7 @@ export function EntryText({ editor, dictation, minLineCount }: EntryTextProps) {
           onChangeText={(text) => changeDraft({ text })}
           placeholder={placeholder}
           placeholderTextColor={palette.onSurfaceVariant}
-          selectionColor={palette.primary}
+          {...getSelectionColorProps(palette)}
           keyboardAppearance={palette.isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, { color: palette.onSurface }]}
