@@ -22,7 +22,7 @@ interface Artwork {
   background?: { color: string; cornerRadius: string };
 }
 
-const SEED = 1;
+const SEED = 4;
 
 /** Few, heavy lines stay distinct on a home screen. */
 const ICON_MARK: MarkStyle = {

@@ -24,7 +24,7 @@ export const ContourLines = memo(function ContourLines({
   size,
   ringCount = 20,
   innerRadius = 10,
-  seed = 1,
+  seed = 4,
   colors,
   isFilled = true,
   startIndex,
